@@ -21,6 +21,8 @@ export interface Notice {
   kind: 'writeFailed' | 'inboxUnreadable' | 'invalidFile' | 'newerFile' | 'corruptValue' | 'healthDeletionPending';
   /** Null when trying again cannot help. */
   retry: (() => void) | null;
+  /** The first error behind the notice, for debugging. It is not text for the user. */
+  cause?: unknown;
 }
 
 export interface Progress {
@@ -50,7 +52,9 @@ export interface OpenedBackup {
 }
 
 export type OpenBackupResult =
-  { status: 'opened'; backup: OpenedBackup } | { status: 'refused'; reason: BackupRefusal } | { status: 'cancelled' };
+  | { status: 'opened'; backup: OpenedBackup }
+  | { status: 'refused'; reason: BackupRefusal; cause?: unknown }
+  | { status: 'cancelled' };
 
 export type PurchaseOutcome = 'unlocked' | 'pending' | 'cancelled' | BillingErrorCode;
 export type RestorePurchaseOutcome = 'restored' | 'nothingToRestore' | 'cancelled' | BillingErrorCode;

@@ -22,3 +22,7 @@ export class BillingError extends Error {
     this.code = code;
   }
 }
+
+export class StorageError extends Error {
+  override readonly name = 'StorageError';
+}

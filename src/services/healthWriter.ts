@@ -1,0 +1,75 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { HealthError } from './errors';
+import type { LocalData } from './localData';
+import type { HealthStore, HealthWorkoutInput } from './services';
+import { encodeHealthMetadata } from '../domain/healthMetadata';
+import { sortByStart, type Session, type SessionSummary } from '../domain/session';
+import { formatTimestamp } from '../domain/timestamp';
+
+/** A live workout starts before its session, during the countdown. */
+const LOOKUP_MARGIN_MS = millisecondsInDay;
+
+function buildWorkoutInput(session: Session): HealthWorkoutInput {
+  const { id, startedAt, endedAt, activeKcal, restingKcal, hasLiveHealthSamples } = session.summary;
+  const workout = { sessionId: id, startedAt, endedAt, metadata: encodeHealthMetadata(session) };
+  // Samples that the watch collected are in Health even without their workout, and copies would count twice.
+  if (hasLiveHealthSamples) return { ...workout, activeKcal: null, restingKcal: null, hrSamples: [] };
+  return { ...workout, activeKcal, restingKcal, hrSamples: session.detail.hrSamples };
+}
+
+function listUnsavedSessions({ sessions, tombstones }: LocalData): SessionSummary[] {
+  const lookupIds = new Set(tombstones.getIds('pendingHealthLookupIds'));
+  return sortByStart(
+    sessions.listSummaries().filter(({ id, isSavedToHealth }) => !isSavedToHealth || lookupIds.has(id)),
+  );
+}
+
+async function lookUpWorkoutIds(healthStore: HealthStore, oldest: SessionSummary): Promise<Map<string, string>> {
+  const since = formatTimestamp(new Date(Date.parse(oldest.startedAt) - LOOKUP_MARGIN_MS));
+  const workoutIdsBySessionId = new Map<string, string>();
+  for (const { sessionId, healthWorkoutId } of await healthStore.readWorkouts(since)) {
+    if (sessionId !== null) workoutIdsBySessionId.set(sessionId.toLowerCase(), healthWorkoutId);
+  }
+  return workoutIdsBySessionId;
+}
+
+async function markSaved(localData: LocalData, workoutIdsBySessionId: Map<string, string | null>): Promise<void> {
+  await localData.sessions.markSavedToHealth(workoutIdsBySessionId);
+  await localData.tombstones.completePending('pendingHealthLookupIds', [...workoutIdsBySessionId.keys()]);
+}
+
+/**
+ * Saves the sessions that Health lacks, and resolves with their count.
+ * A workout that Health refuses blocks no other: the call rejects once the rest are saved.
+ */
+export async function savePendingWorkouts(healthStore: HealthStore, localData: LocalData): Promise<number> {
+  const unsavedSessions = listUnsavedSessions(localData);
+  if (!unsavedSessions[0]) return 0;
+  const existingWorkoutIds = await lookUpWorkoutIds(healthStore, unsavedSessions[0]);
+  await markSaved(localData, existingWorkoutIds);
+
+  let savedCount = 0;
+  let firstError: HealthError | null = null;
+  for (const { id } of unsavedSessions.filter((summary) => !existingWorkoutIds.has(summary.id))) {
+    const session = await localData.sessions.readSession(id);
+    if (!session) continue;
+    try {
+      await markSaved(localData, new Map([[id, await healthStore.saveWorkout(buildWorkoutInput(session))]]));
+      savedCount += 1;
+    } catch (error) {
+      if (!(error instanceof HealthError) || error.code !== 'unreachable') throw error;
+      firstError ??= error;
+    }
+  }
+  if (firstError) throw firstError;
+  return savedCount;
+}
+
+/** A delete count of 0 also ends the retries, since a reload deletes a workout that reaches the phone later. */
+export async function deletePendingWorkouts(healthStore: HealthStore, { tombstones }: LocalData): Promise<void> {
+  for (const sessionId of tombstones.getIds('pendingHealthDeletionIds')) {
+    await healthStore.deleteWorkout(sessionId);
+    await tombstones.completePending('pendingHealthDeletionIds', [sessionId]);
+  }
+}

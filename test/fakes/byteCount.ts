@@ -1,0 +1,3 @@
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
