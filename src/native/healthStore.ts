@@ -5,8 +5,8 @@ import { HealthError, type HealthErrorCode } from '../services/errors';
 import type { HealthStore, HealthWorkoutInput } from '../services/services';
 
 interface NativeWorkoutInput extends Omit<HealthWorkoutInput, 'startedAt' | 'endedAt'> {
-  startEpochMs: number;
-  endEpochMs: number;
+  startEpochSeconds: number;
+  endEpochSeconds: number;
 }
 
 /** The interface of modules/health-store. */
@@ -14,16 +14,15 @@ export interface HealthStoreModule {
   requestPermissions: () => Promise<unknown>;
   saveWorkout: (workout: NativeWorkoutInput) => Promise<unknown>;
   deleteWorkout: (sessionId: string) => Promise<unknown>;
-  readWorkouts: (sinceEpochMs: number | null) => Promise<unknown>;
+  readWorkouts: (sinceEpochSeconds: number | null) => Promise<unknown>;
 }
 
 const permissionSchema = z.enum(['granted', 'denied']);
-/** Swift's `nil` arrives as null or as an absent value, depending on its container. */
-const optionalStringSchema = z._default(z.nullable(z.string()), null);
+const optionalIdSchema = z.nullable(z.string());
 const workoutsSchema = z.array(
   z.object({
     healthWorkoutId: z.string(),
-    sessionId: optionalStringSchema,
+    sessionId: optionalIdSchema,
     metadata: z.record(z.string(), z.string()),
   }),
 );
@@ -36,16 +35,20 @@ function mapErrorCode(nativeCode: string | undefined): HealthErrorCode {
 
 const parseResult = createResultParser((nativeCode, cause) => new HealthError(mapErrorCode(nativeCode), { cause }));
 
+function parseEpochSeconds(timestamp: string): number {
+  return Date.parse(timestamp) / 1000;
+}
+
 function encodeWorkout({ startedAt, endedAt, ...workout }: HealthWorkoutInput): NativeWorkoutInput {
-  return { ...workout, startEpochMs: Date.parse(startedAt), endEpochMs: Date.parse(endedAt) };
+  return { ...workout, startEpochSeconds: parseEpochSeconds(startedAt), endEpochSeconds: parseEpochSeconds(endedAt) };
 }
 
 export function createHealthStore(nativeModule: HealthStoreModule): HealthStore {
   return {
     requestPermissions: () => parseResult(nativeModule.requestPermissions(), permissionSchema),
-    saveWorkout: (workout) => parseResult(nativeModule.saveWorkout(encodeWorkout(workout)), optionalStringSchema),
+    saveWorkout: (workout) => parseResult(nativeModule.saveWorkout(encodeWorkout(workout)), optionalIdSchema),
     deleteWorkout: (sessionId) => parseResult(nativeModule.deleteWorkout(sessionId), z.uint32()),
     readWorkouts: (since) =>
-      parseResult(nativeModule.readWorkouts(since === null ? null : Date.parse(since)), workoutsSchema),
+      parseResult(nativeModule.readWorkouts(since === null ? null : parseEpochSeconds(since)), workoutsSchema),
   };
 }

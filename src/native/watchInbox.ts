@@ -12,11 +12,11 @@ export interface WatchConnectivityModule {
   sendContext: (json: string) => Promise<void>;
   readWatchContext: () => Promise<unknown>;
   getStatus: () => Promise<unknown>;
-  addListener: (eventName: 'onChange', listener: () => void) => { remove: () => void };
+  addListener: (eventName: 'onWatchLinkChange', listener: () => void) => { remove: () => void };
 }
 
 const inboxFilesSchema = z.array(z.object({ name: z.string(), byteCount: z.int() }));
-const watchContextSchema = z.nullish(z.string());
+const watchContextSchema = z.nullable(z.string());
 const watchStatusSchema = z.object({ isPaired: z.boolean(), isWatchAppInstalled: z.boolean() });
 
 export function createWatchInbox(nativeModule: WatchConnectivityModule): WatchInbox {
@@ -27,10 +27,10 @@ export function createWatchInbox(nativeModule: WatchConnectivityModule): WatchIn
     quarantineFile: (name) => nativeModule.quarantineFile(name),
     sendMessage: (json) => nativeModule.sendMessage(json),
     sendContext: (json) => nativeModule.sendContext(json),
-    readWatchContext: async () => watchContextSchema.parse(await nativeModule.readWatchContext()) ?? null,
+    readWatchContext: async () => watchContextSchema.parse(await nativeModule.readWatchContext()),
     getStatus: async () => watchStatusSchema.parse(await nativeModule.getStatus()),
     subscribe: (listener) => {
-      const subscription = nativeModule.addListener('onChange', () => listener());
+      const subscription = nativeModule.addListener('onWatchLinkChange', () => listener());
       return () => subscription.remove();
     },
   };
