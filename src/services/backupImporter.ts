@@ -11,9 +11,10 @@ function refuseBackup(reason: BackupRefusal, cause?: unknown): OpenBackupResult 
   return { status: 'refused', reason, cause };
 }
 
-function countDeletedSessions({ tombstones }: LocalData, { sessionLines }: Backup): number {
+async function countDeletedSessions({ tombstones }: LocalData, { sessionLines }: Backup): Promise<number> {
   if (tombstones.getIds('deletedIds').length === 0) return 0;
-  const sessionIds = new Set(sessionLines.map(parseBackupLineId));
+  const sessionIds = new Set<string | null>();
+  await processInBatches(sessionLines, (lines) => lines.forEach((line) => sessionIds.add(parseBackupLineId(line))));
   return tombstones.getIds('deletedIds').filter((id) => sessionIds.has(id)).length;
 }
 
@@ -65,5 +66,6 @@ export async function openBackup(
     onRestored();
     return counts;
   };
-  return { status: 'opened', backup: { deletedSessionCount: countDeletedSessions(localData, result.value), restore } };
+  const deletedSessionCount = await countDeletedSessions(localData, result.value);
+  return { status: 'opened', backup: { deletedSessionCount, restore } };
 }

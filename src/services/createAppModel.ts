@@ -33,6 +33,7 @@ export function createAppModel(services: Services): AppModel {
   async function refresh(): Promise<void> {
     watchSync.invalidateContext();
     if (!(await loadAndSync())) return;
+    await settings.flushSettings();
     // Neither is awaited, because Health and the App Store can be slow.
     void healthSync.retryPendingWork();
     void purchases.checkUnlock();
@@ -55,12 +56,10 @@ export function createAppModel(services: Services): AppModel {
     return detail;
   }
 
-  function deleteSession(sessionId: string): Promise<boolean> {
-    return notices.runTask(async () => {
-      const hasWorkout = sessions.getSummary(sessionId)?.isSavedToHealth ?? false;
-      await history.applyChange(() => sessions.deleteSession(sessionId));
-      void healthSync.deleteWorkouts({ hasWorkout });
-    });
+  async function deleteSession(sessionId: string): Promise<void> {
+    const hasWorkout = sessions.getSummary(sessionId)?.isSavedToHealth ?? false;
+    await history.applyChange(() => sessions.deleteSession(sessionId));
+    void healthSync.deleteWorkouts({ hasWorkout });
   }
 
   return {
@@ -73,7 +72,7 @@ export function createAppModel(services: Services): AppModel {
     dismissNotice: notices.dismissNotice,
     updatePreferences: settings.updateSettings,
     readSessionDetail,
-    deleteSession,
+    deleteSession: (sessionId) => notices.runTask(() => deleteSession(sessionId), { key: sessionId }),
     reloadFromHealth: healthSync.reloadFromHealth,
     exportCsv: () => exportCsv(services, localData),
     exportBackup: (onProgress) => exportBackup(services, localData, onProgress),

@@ -1,7 +1,7 @@
 import type { AppModel, ProgressListener, ReloadResult } from './appModel';
 import { HealthError, StorageError } from './errors';
 import { importHealthWorkouts } from './healthImporter';
-import { deletePendingWorkouts, savePendingWorkouts } from './healthWriter';
+import { savePendingWorkouts } from './healthWriter';
 import type { LocalData } from './localData';
 import type { Services } from './services';
 import { createSerialQueue } from '../utils/serialQueue';
@@ -19,11 +19,12 @@ function isDenial(error: unknown): boolean {
 }
 
 export function createHealthSync({ healthStore }: Services, localData: LocalData): HealthSync {
-  const { notices, settings, recovery, history } = localData;
+  const { notices, settings, recovery, tombstones, history } = localData;
   const enqueue = createSerialQueue();
 
   async function completeDeletions(): Promise<void> {
-    await deletePendingWorkouts(healthStore, localData);
+    // A delete count of 0 also ends the retries, since a reload deletes a workout that reaches the phone later.
+    await tombstones.processPending('pendingHealthDeletionIds', (sessionId) => healthStore.deleteWorkout(sessionId));
     notices.dismissNotice('healthDeletionPending');
   }
 
@@ -37,7 +38,7 @@ export function createHealthSync({ healthStore }: Services, localData: LocalData
         if (options.reportsDenial || !isDenial(error)) throw error;
       }
     }
-    await notices.runTask(() => enqueue(attemptDeletions), 'healthDeletionPending');
+    await notices.runTask(() => enqueue(attemptDeletions), { failureKind: 'healthDeletionPending' });
   }
 
   async function runSaves(): Promise<void> {

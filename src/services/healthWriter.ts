@@ -19,9 +19,9 @@ function buildWorkoutInput(session: Session): HealthWorkoutInput {
 }
 
 function listUnsavedSessions({ sessions, tombstones }: LocalData): SessionSummary[] {
-  const lookupIds = new Set(tombstones.getIds('pendingHealthLookupIds'));
+  const restoredIds = new Set(tombstones.getIds('restoredIds'));
   return sortByStart(
-    sessions.listSummaries().filter(({ id, isSavedToHealth }) => !isSavedToHealth || lookupIds.has(id)),
+    sessions.listSummaries().filter(({ id, isSavedToHealth }) => !isSavedToHealth || restoredIds.has(id)),
   );
 }
 
@@ -34,11 +34,6 @@ async function lookUpWorkoutIds(healthStore: HealthStore, oldest: SessionSummary
   return workoutIdsBySessionId;
 }
 
-async function markSaved(localData: LocalData, workoutIdsBySessionId: Map<string, string | null>): Promise<void> {
-  await localData.sessions.markSavedToHealth(workoutIdsBySessionId);
-  await localData.tombstones.completePending('pendingHealthLookupIds', [...workoutIdsBySessionId.keys()]);
-}
-
 /**
  * Saves the sessions that Health lacks, and resolves with their count.
  * A workout that Health refuses blocks no other: the call rejects once the rest are saved.
@@ -47,7 +42,7 @@ export async function savePendingWorkouts(healthStore: HealthStore, localData: L
   const unsavedSessions = listUnsavedSessions(localData);
   if (!unsavedSessions[0]) return 0;
   const existingWorkoutIds = await lookUpWorkoutIds(healthStore, unsavedSessions[0]);
-  await markSaved(localData, existingWorkoutIds);
+  await localData.sessions.markSavedToHealth(existingWorkoutIds);
 
   let savedCount = 0;
   let firstError: HealthError | null = null;
@@ -55,7 +50,8 @@ export async function savePendingWorkouts(healthStore: HealthStore, localData: L
     const session = await localData.sessions.readSession(id);
     if (!session) continue;
     try {
-      await markSaved(localData, new Map([[id, await healthStore.saveWorkout(buildWorkoutInput(session))]]));
+      const healthWorkoutId = await healthStore.saveWorkout(buildWorkoutInput(session));
+      await localData.sessions.markSavedToHealth(new Map([[id, healthWorkoutId]]));
       savedCount += 1;
     } catch (error) {
       if (!(error instanceof HealthError) || error.code !== 'unreachable') throw error;
@@ -64,12 +60,4 @@ export async function savePendingWorkouts(healthStore: HealthStore, localData: L
   }
   if (firstError) throw firstError;
   return savedCount;
-}
-
-/** A delete count of 0 also ends the retries, since a reload deletes a workout that reaches the phone later. */
-export async function deletePendingWorkouts(healthStore: HealthStore, { tombstones }: LocalData): Promise<void> {
-  for (const sessionId of tombstones.getIds('pendingHealthDeletionIds')) {
-    await healthStore.deleteWorkout(sessionId);
-    await tombstones.completePending('pendingHealthDeletionIds', [sessionId]);
-  }
 }

@@ -56,19 +56,24 @@ export function createHistoryPublisher(dependencies: Dependencies): HistoryPubli
     });
   }
 
+  async function readSessions(): Promise<void> {
+    await recovery.loadRecovery();
+    const wasComplete = !recovery.isHistoryIncomplete();
+    await sessions.loadSessions();
+    // A month that was quarantined just now lost nothing if as many sessions remain as the overview counted.
+    const expectedCount = storedOverview ? countSessions(storedOverview) : 0;
+    if (wasComplete && expectedCount > 0 && sessions.listSummaries().length >= expectedCount) {
+      await notices.runTask(recovery.markHistoryComplete);
+    }
+  }
+
   async function readHistory(): Promise<void> {
     await settings.loadSettings();
     storedOverview = await storage.readValue(STORAGE_KEYS.overview, historyOverviewSchema);
     if (storedOverview) updateState({ overview: storedOverview });
 
-    await sessions.loadSessions();
-    const summaries = sessions.listSummaries();
-    await recovery.loadRecovery();
-    if (storedOverview && summaries.length >= Math.max(1, countSessions(storedOverview))) {
-      await notices.runTask(recovery.markHistoryComplete);
-    }
-
-    const history = computeHistory(summaries);
+    await readSessions();
+    const history = computeHistory(sessions.listSummaries());
     // Keeping an equal overview spares the Dashboard a second render, and storage a write at every launch.
     const isOverviewCurrent = JSON.stringify(history.overview) === JSON.stringify(storedOverview);
     publishedRevision = sessions.getRevision();

@@ -1,4 +1,4 @@
-import { processInBatches } from './batches';
+import { splitIntoBatches } from './batches';
 import type { LocalData } from './localData';
 import type { InboxFile, WatchInbox } from './services';
 import type { ParseResult } from '../domain/schema';
@@ -52,7 +52,9 @@ export async function drainInbox(
     await localData.sessions.upsertSessions(sessions);
   }
 
-  await localData.history.applyChange(() => processInBatches(files, importBatch));
+  await localData.history.applyChange(async () => {
+    for (const batch of splitIntoBatches(files)) await importBatch(batch);
+  });
   for (const [fileName, sessionId] of sessionIdsByFileName) {
     await acknowledgeSession(sessionId);
     await watchInbox.removeFile(fileName);

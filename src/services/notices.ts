@@ -4,9 +4,17 @@ import { createStore, type Store } from '../utils/store';
 
 type NoticeKind = Notice['kind'];
 type Task = () => Promise<unknown>;
+type TaskKey = Task | string;
+
+interface TaskOptions {
+  /** The notice for a failure that storage did not cause. */
+  failureKind?: NoticeKind;
+  /** Identifies the runs of one task, so that a success clears an earlier failure. The default is the task itself. */
+  key?: TaskKey;
+}
 
 interface Failure {
-  task: Task;
+  key: TaskKey;
   kind: NoticeKind;
   retry: () => void;
 }
@@ -17,18 +25,18 @@ export interface Notices {
   raiseNotice: (kind: NoticeKind, cause: unknown) => void;
   dismissNotice: (kind: NoticeKind) => void;
   /**
-   * Resolves with whether `task` succeeded. A failure raises a notice, of `failureKind` unless storage was the cause,
-   * whose Retry repeats every task that failed that way. The notice leaves once all of those have succeeded.
+   * Resolves with whether `task` succeeded. A failure raises a notice whose Retry repeats every task that failed
+   * that way. The notice leaves once all of those have succeeded.
    */
-  runTask: (task: Task, failureKind?: NoticeKind) => Promise<boolean>;
+  runTask: (task: Task, options?: TaskOptions) => Promise<boolean>;
 }
 
 export function createNotices(): Notices {
   const store = createStore<readonly Notice[]>([]);
-  const failuresByTask = new Map<Task, Failure>();
+  const failuresByKey = new Map<TaskKey, Failure>();
 
   function listFailures(kind: NoticeKind): Failure[] {
-    return [...failuresByTask.values()].filter((failure) => failure.kind === kind);
+    return [...failuresByKey.values()].filter((failure) => failure.kind === kind);
   }
 
   function hasNotice(kind: NoticeKind): boolean {
@@ -40,7 +48,7 @@ export function createNotices(): Notices {
   }
 
   function dismissNotice(kind: NoticeKind): void {
-    listFailures(kind).forEach(({ task }) => failuresByTask.delete(task));
+    listFailures(kind).forEach(({ key }) => failuresByKey.delete(key));
     if (hasNotice(kind)) store.setState(store.getState().filter((notice) => notice.kind !== kind));
   }
 
@@ -50,21 +58,22 @@ export function createNotices(): Notices {
     failures.forEach(({ retry }) => retry());
   }
 
-  function clearFailure(task: Task): void {
-    const kind = failuresByTask.get(task)?.kind;
-    failuresByTask.delete(task);
+  function clearFailure(key: TaskKey): void {
+    const kind = failuresByKey.get(key)?.kind;
+    failuresByKey.delete(key);
     if (kind && listFailures(kind).length === 0) dismissNotice(kind);
   }
 
-  async function runTask(task: Task, failureKind: NoticeKind = 'writeFailed'): Promise<boolean> {
+  async function runTask(task: Task, options: TaskOptions = {}): Promise<boolean> {
+    const { failureKind = 'writeFailed', key = task } = options;
     try {
       await task();
-      clearFailure(task);
+      clearFailure(key);
       return true;
     } catch (cause) {
       const kind = cause instanceof StorageError ? 'writeFailed' : failureKind;
-      if (failuresByTask.get(task)?.kind !== kind) clearFailure(task);
-      failuresByTask.set(task, { task, kind, retry: () => void runTask(task, failureKind) });
+      if (failuresByKey.get(key)?.kind !== kind) clearFailure(key);
+      failuresByKey.set(key, { key, kind, retry: () => void runTask(task, options) });
       addNotice({ kind, cause, retry: () => retryTasks(kind) });
       return false;
     }

@@ -18,6 +18,8 @@ export interface SettingsRepository {
   loadSettings: () => Promise<StoredSettings>;
   /** Publishes `changes` at once. A failure raises a notice. */
   updateSettings: (changes: Partial<StoredSettings>) => Promise<void>;
+  /** Writes the settings if they differ from the stored ones. A failure raises a notice. */
+  flushSettings: () => Promise<void>;
 }
 
 export function createSettingsRepository(
@@ -27,17 +29,24 @@ export function createSettingsRepository(
 ): SettingsRepository {
   const store = createStore<StoredSettings | null>(null);
   const enqueue = createSerialQueue();
+  let storedSettings: StoredSettings | null = null;
 
   /** Writes the latest settings, so that a retry never stores an older state. */
   function writeSettings(): Promise<void> {
     return enqueue(async () => {
       const settings = store.getState();
-      if (settings) await storage.writeValue(STORAGE_KEYS.settings, settings);
+      if (!settings || settings === storedSettings) return;
+      await storage.writeValue(STORAGE_KEYS.settings, settings);
+      storedSettings = settings;
     });
   }
 
+  async function flushSettings(): Promise<void> {
+    await notices.runTask(writeSettings);
+  }
+
   async function readSettings(): Promise<StoredSettings> {
-    const storedSettings = await storage.readValue(STORAGE_KEYS.settings, storedSettingsSchema);
+    storedSettings = await storage.readValue(STORAGE_KEYS.settings, storedSettingsSchema);
     const settings = storedSettings ?? {
       ...DEFAULT_PREFERENCES,
       trialStartedAt: formatTimestamp(clock.getNow()),
@@ -46,7 +55,7 @@ export function createSettingsRepository(
       defaultsUpdatedAt: {},
     };
     store.setState(settings);
-    if (!storedSettings) void notices.runTask(writeSettings);
+    if (!storedSettings) void flushSettings();
     return settings;
   }
 
@@ -60,9 +69,9 @@ export function createSettingsRepository(
       const changed = applySettingsChanges(loadedSettings, changes, formatTimestamp(clock.getNow()));
       // An invalid value is refused here, because at the next launch it would quarantine every setting.
       store.setState(storedSettingsSchema.parse(changed));
-      await notices.runTask(writeSettings);
+      await flushSettings();
     });
   }
 
-  return { store, loadSettings, updateSettings };
+  return { store, loadSettings, updateSettings, flushSettings };
 }

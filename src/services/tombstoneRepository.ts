@@ -9,11 +9,14 @@ const tombstonesSchema = z.object({
   deletedIds: z.array(idSchema),
   pendingHealthDeletionIds: z.array(idSchema),
   pendingWatchDeletionIds: z.array(idSchema),
-  /** Restored after a deletion, so the Health workout may be gone although `isSavedToHealth` is true. */
-  pendingHealthLookupIds: z.array(idSchema),
+  /**
+   * Restored after a deletion. The watch can act on its queued deletion at any later time, so the Health workout of
+   * these sessions is looked up whatever `isSavedToHealth` says.
+   */
+  restoredIds: z.array(idSchema),
 });
 type Tombstones = z.infer<typeof tombstonesSchema>;
-type PendingList = Exclude<keyof Tombstones, 'deletedIds'>;
+type PendingList = 'pendingHealthDeletionIds' | 'pendingWatchDeletionIds';
 
 interface ListChanges {
   addTo?: (keyof Tombstones)[];
@@ -34,7 +37,8 @@ export interface TombstoneRepository {
   removeTombstones: (sessionIds: readonly string[]) => Promise<void>;
   /** Schedules the deletion in Health again for those of `sessionIds` that have a tombstone. */
   scheduleHealthDeletions: (sessionIds: readonly string[]) => Promise<void>;
-  completePending: (list: PendingList, sessionIds: readonly string[]) => Promise<void>;
+  /** Calls `deleteCopy` for each id of `list` in turn, and removes the id once its call has resolved. */
+  processPending: (list: PendingList, deleteCopy: (sessionId: string) => Promise<unknown>) => Promise<void>;
 }
 
 function addIds(ids: readonly string[], addedIds: readonly string[]): string[] {
@@ -53,7 +57,7 @@ export function createTombstoneRepository(storage: JsonStorage): TombstoneReposi
     deletedIds: [],
     pendingHealthDeletionIds: [],
     pendingWatchDeletionIds: [],
-    pendingHealthLookupIds: [],
+    restoredIds: [],
   };
 
   function setTombstones(value: Tombstones): void {
@@ -81,15 +85,19 @@ export function createTombstoneRepository(storage: JsonStorage): TombstoneReposi
       }),
     isDeleted,
     getIds: (list) => tombstones[list],
-    markDeleted: (id) =>
-      enqueue(() => updateLists([id], { addTo: DELETION_LISTS, removeFrom: ['pendingHealthLookupIds'] })),
+    markDeleted: (id) => enqueue(() => updateLists([id], { addTo: DELETION_LISTS, removeFrom: ['restoredIds'] })),
     importTombstones: (ids) => enqueue(() => updateLists(ids, { addTo: ['deletedIds'] })),
     removeTombstones: (ids) =>
-      enqueue(() =>
-        updateLists(ids.filter(isDeleted), { addTo: ['pendingHealthLookupIds'], removeFrom: DELETION_LISTS }),
-      ),
+      enqueue(() => updateLists(ids.filter(isDeleted), { addTo: ['restoredIds'], removeFrom: DELETION_LISTS })),
     scheduleHealthDeletions: (ids) =>
       enqueue(() => updateLists(ids.filter(isDeleted), { addTo: ['pendingHealthDeletionIds'] })),
-    completePending: (list, ids) => enqueue(() => updateLists(ids, { removeFrom: [list] })),
+    processPending: async (list, deleteCopy) => {
+      for (const id of tombstones[list]) {
+        // A restore can remove this tombstone during an earlier call.
+        if (!isDeleted(id)) continue;
+        await deleteCopy(id);
+        await enqueue(() => updateLists([id], { removeFrom: [list] }));
+      }
+    },
   };
 }

@@ -34,9 +34,8 @@ export function createWatchSync({ watchInbox, clock }: Services, localData: Loca
 
   /** Steps run one at a time and fail independently, so that a failed send never holds back an import. */
   function defineStep(step: () => Promise<void>): () => Promise<void> {
-    const task = (): Promise<void> => enqueue(step);
     return async () => {
-      await notices.runTask(task, 'inboxUnreadable');
+      await notices.runTask(() => enqueue(step), { failureKind: 'inboxUnreadable', key: step });
     };
   }
 
@@ -81,12 +80,9 @@ export function createWatchSync({ watchInbox, clock }: Services, localData: Loca
 
   const sendUpdates = defineStep(async () => {
     if (!canSend()) return;
-    for (const sessionId of tombstones.getIds('pendingWatchDeletionIds')) {
-      // A restore can remove a tombstone while an earlier message is being sent.
-      if (!tombstones.isDeleted(sessionId)) continue;
-      await watchInbox.sendMessage(formatWatchMessage('deletion', sessionId));
-      await tombstones.completePending('pendingWatchDeletionIds', [sessionId]);
-    }
+    await tombstones.processPending('pendingWatchDeletionIds', (sessionId) =>
+      watchInbox.sendMessage(formatWatchMessage('deletion', sessionId)),
+    );
     await sendContext();
   });
 

@@ -11,6 +11,8 @@ export type HealthStoreMode = (typeof HEALTH_STORE_MODES)[number];
 export interface FakeHealthStore extends HealthStore, ModeControl<HealthStoreMode> {
   /** Stores the file's workout as the watch would have, whatever the mode. */
   addSessionFile: (text: string) => void;
+  /** Deletes a workout as the watch or the Health app would, whatever the mode. */
+  removeWorkout: (sessionId: string) => void;
   /** The sync identifiers of the stored workouts, whatever the mode. */
   listSessionIds: () => string[];
 }
@@ -43,6 +45,7 @@ export function createFakeHealthStore(): FakeHealthStore {
       if (result.status !== 'valid') throw result.error;
       addWorkout(result.value.summary.id, result.value.summary.startedAt, encodeHealthMetadata(result.value));
     },
+    removeWorkout: (sessionId) => void entriesBySessionId.delete(sessionId),
     listSessionIds: () => [...entriesBySessionId.keys()],
     requestPermissions: async () => {
       await beginCall(['unreachable']);

@@ -18,9 +18,8 @@ export function flushPromises() {
 
 export function ignoreProgress() {}
 
-/** The data layer on fake services, without screens. `launchApp` again restarts it on the same storage. */
-export function createTestPhone(serviceOverrides = {}) {
-  const services = {
+export function createDataServices() {
+  return {
     clock: createFakeClock(NOW),
     createUuid: createTestUuid,
     keyValueStore: createFaultyKeyValueStore(createFakeKeyValueStore()),
@@ -28,8 +27,12 @@ export function createTestPhone(serviceOverrides = {}) {
     healthStore: createFakeHealthStore(),
     billing: createFakeBilling(),
     documents: createFakeDocuments(),
-    ...serviceOverrides,
   };
+}
+
+/** The data layer on fake services, without screens. `launchApp` again restarts it on the same storage. */
+export function createTestPhone(serviceOverrides = {}) {
+  const services = { ...createDataServices(), ...serviceOverrides };
   let stopApp = () => {};
 
   const phone = {
