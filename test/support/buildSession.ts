@@ -1,4 +1,5 @@
 import { SPEED_BUCKET_SECONDS, type SessionSummary } from '../../src/domain/session';
+import { parseSessionFile } from '../../src/domain/sessionFile';
 import { getUtcOffsetMinutes } from '../../src/domain/timestamp';
 
 const DEFAULT_JUMPS = 600;
@@ -96,4 +97,11 @@ export function buildSessionFile(sessionOverrides: Partial<SessionSummary> = {},
     hrSamples: avgHr === null ? [] : offsets.map((offsetSec) => ({ sessionId, offsetSec, bpm: avgHr })),
     ...fileOverrides,
   };
+}
+
+/** The session that the phone reads from a valid file object. */
+export function parseValidFile(file: object) {
+  const result = parseSessionFile(JSON.stringify(file));
+  if (result.status !== 'valid') throw result.error;
+  return result.value;
 }

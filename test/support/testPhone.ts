@@ -55,6 +55,10 @@ export function createTestPhone(serviceOverrides = {}) {
       await phone.deliverFiles(file);
       return file;
     },
+    async setWatchStatus(status) {
+      services.watchInbox.setStatus(status);
+      await flushPromises();
+    },
     async deleteSession(sessionId) {
       const isDeleted = await phone.model.deleteSession(sessionId);
       await flushPromises();
@@ -95,4 +99,10 @@ export async function launchTestPhone(serviceOverrides = {}) {
   const phone = createTestPhone(serviceOverrides);
   await phone.launchApp();
   return phone;
+}
+
+export async function launchWithSession(sessionOverrides = {}) {
+  const phone = await launchTestPhone();
+  const file = await phone.recordSession(sessionOverrides);
+  return { phone, file, sessionId: file.session.id };
 }
