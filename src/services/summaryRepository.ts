@@ -21,43 +21,45 @@ export interface SummaryRepository {
 
 export function createSummaryRepository(storage: JsonStorage): SummaryRepository {
   const summariesById = new Map<string, SessionSummary>();
+  const summariesByMonth = new Map<string, SessionSummary[]>();
   const changedMonths = new Set<string>();
   let revision = 0;
 
-  function markChanged(summary: SessionSummary | undefined): void {
-    if (!summary) return;
-    changedMonths.add(getSessionMonth(summary));
+  function updateMonth(month: string, update: (summaries: SessionSummary[]) => SessionSummary[]): void {
+    summariesByMonth.set(month, update(summariesByMonth.get(month) ?? []));
+    changedMonths.add(month);
     revision += 1;
   }
 
-  async function writeChangedMonths(): Promise<void> {
-    if (changedMonths.size === 0) return;
-    const summariesByMonth = new Map<string, SessionSummary[]>([...changedMonths].map((month) => [month, []]));
-    summariesById.forEach((summary) => summariesByMonth.get(getSessionMonth(summary))?.push(summary));
-    for (const [month, summaries] of summariesByMonth) {
-      const key = STORAGE_KEYS.month(month);
-      await (summaries.length > 0 ? storage.writeValue(key, { summaries }) : storage.removeValue(key));
-      changedMonths.delete(month);
-    }
+  function removeSummary(sessionId: string): void {
+    const summary = summariesById.get(sessionId);
+    if (!summary) return;
+    summariesById.delete(sessionId);
+    updateMonth(getSessionMonth(summary), (summaries) => summaries.filter(({ id }) => id !== sessionId));
   }
 
   return {
     readMonth: async (month, onCorrupt) => {
-      const value = await storage.readValue(STORAGE_KEYS.month(month), monthSchema, onCorrupt);
-      value?.summaries.forEach((summary) => summariesById.set(summary.id, summary));
+      const summaries = (await storage.readValue(STORAGE_KEYS.month(month), monthSchema, onCorrupt))?.summaries ?? [];
+      summariesByMonth.set(month, summaries);
+      summaries.forEach((summary) => summariesById.set(summary.id, summary));
     },
     getSummary: (sessionId) => summariesById.get(sessionId),
     listSummaries: () => [...summariesById.values()],
     getRevision: () => revision,
     setSummary: (summary) => {
-      markChanged(summariesById.get(summary.id));
-      markChanged(summary);
+      removeSummary(summary.id);
       summariesById.set(summary.id, summary);
+      updateMonth(getSessionMonth(summary), (summaries) => [...summaries, summary]);
     },
-    removeSummary: (sessionId) => {
-      markChanged(summariesById.get(sessionId));
-      summariesById.delete(sessionId);
+    removeSummary,
+    writeChangedMonths: async () => {
+      for (const month of changedMonths) {
+        const key = STORAGE_KEYS.month(month);
+        const summaries = summariesByMonth.get(month) ?? [];
+        await (summaries.length > 0 ? storage.writeValue(key, { summaries }) : storage.removeValue(key));
+        changedMonths.delete(month);
+      }
     },
-    writeChangedMonths,
   };
 }

@@ -7,6 +7,10 @@ function suspendForever() {
   return new Promise(() => {});
 }
 
+export async function waitForTicks(tickCount) {
+  for (let tickIndex = 0; tickIndex < tickCount; tickIndex += 1) await Promise.resolve();
+}
+
 function interceptCalls(service, callNames, intercept) {
   const calls = callNames.map((name) => [name, (...args) => intercept(() => service[name](...args))]);
   return { ...service, ...Object.fromEntries(calls) };
@@ -16,6 +20,7 @@ function interceptCalls(service, callNames, intercept) {
 export function createFaultInjector() {
   let currentProcess = null;
   let writeFault = null;
+  let writeDelayTicks = [];
   let isHealthStalled = false;
   const stalledHealthCalls = [];
 
@@ -44,6 +49,7 @@ export function createFaultInjector() {
     }
 
     async function write(call) {
+      await waitForTicks(writeDelayTicks.shift() ?? 0);
       const fault = appProcess.isAlive ? takeWriteFault() : null;
       if (fault === 'crash') killProcess();
       if (fault !== 'reject') await callIfAlive(call);
@@ -83,6 +89,10 @@ export function createFaultInjector() {
     /** `kind` is `crash`, `reject`, or `rejectAfterWrite`, which AsyncStorage can do. Null ends the faults. */
     setWriteFault: (fault) => {
       writeFault = fault && { ...fault };
+    },
+    /** Delays each of the next writes by a number of microtasks, so that writes that overlap can finish out of order. */
+    delayWrites: (tickCounts) => {
+      writeDelayTicks = [...tickCounts];
     },
     setHealthStalled: (isStalled) => {
       isHealthStalled = isStalled;

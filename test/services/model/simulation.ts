@@ -1,4 +1,4 @@
-import { createFaultInjector } from './faultInjector';
+import { createFaultInjector, waitForTicks } from './faultInjector';
 import { createSimulatedWatch } from './simulatedWatch';
 import { StorageError } from '../../../src/services/errors';
 import { createFakeKeyValueStore } from '../../fakes/keyValueStore';
@@ -115,6 +115,7 @@ export async function createSimulation() {
       restartApp();
     },
     setWriteFault: ({ fault }) => faults.setWriteFault(fault),
+    delayWrites: ({ tickCounts }) => faults.delayWrites(tickCounts),
     setHealthMode({ mode }) {
       healthStore.setMode(mode === 'slow' ? 'working' : mode);
       faults.setHealthStalled(mode === 'slow');
@@ -125,8 +126,7 @@ export async function createSimulation() {
   /** Waits `tickCount` microtasks after the command, so that the next one interrupts it, or until idle for null. */
   async function runCommand({ name, tickCount = null, ...parameters }) {
     await commands[name](parameters);
-    if (tickCount === null) await flushPromises();
-    for (let tickIndex = 0; tickIndex < tickCount; tickIndex += 1) await Promise.resolve();
+    await (tickCount === null ? flushPromises() : waitForTicks(tickCount));
   }
 
   await runCommand({ name: 'restartApp' });

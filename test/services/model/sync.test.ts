@@ -49,6 +49,7 @@ const command = fc.oneof(
   defineCommand('restartApp', 2),
   defineCommand('reinstallApp', 1),
   defineCommand('setWriteFault', 5, { fault }),
+  defineCommand('delayWrites', 3, { tickCounts: fc.array(fc.nat(500), { maxLength: 20 }) }),
   defineCommand('setHealthMode', 3, { mode: fc.constantFrom('working', 'slow', ...HEALTH_STORE_MODES) }),
   defineCommand('releaseHealthCalls', 2),
 );
