@@ -1,38 +1,25 @@
-import { groups, mean } from 'd3-array';
+import { greatest, groups } from 'd3-array';
 
 import { type HrSample, SPEED_BUCKET_SECONDS, type SpeedPoint } from './session';
 
 export interface CurvePoint {
   offsetSec: number;
-  /** The figure that a tap shows. */
+  /** The measured figure, which a tap shows. */
   value: number;
   /** Where the line passes. */
   plottedValue: number;
-}
-
-export interface Curve {
-  /** 5, or a multiple of it in a session that has too many buckets to draw. */
-  secondsPerPoint: number;
-  points: CurvePoint[];
 }
 
 /** 15 minutes of buckets, which is about one for every 1.5 pt of a phone's chart. */
 const MAX_POINT_COUNT = 180;
 const JPM_PER_JUMP = 60 / SPEED_BUCKET_SECONDS;
 
-function buildCurve<Sample extends { offsetSec: number }>(
-  samples: readonly Sample[],
-  getValue: (sample: Sample) => number,
-): Curve {
-  const bucketCount = Math.floor((samples.at(-1)?.offsetSec ?? 0) / SPEED_BUCKET_SECONDS) + 1;
-  const secondsPerPoint = Math.ceil(bucketCount / MAX_POINT_COUNT) * SPEED_BUCKET_SECONDS;
-  const points = groups(samples, (sample) => Math.floor(sample.offsetSec / secondsPerPoint)).map(
-    ([pointIndex, group]) => {
-      const value = mean(group, getValue) ?? 0;
-      return { offsetSec: pointIndex * secondsPerPoint, value, plottedValue: value };
-    },
+/** A longer session keeps the highest point of each stretch, so every value shown was measured and the peak stays. */
+function downsampleCurve(points: readonly CurvePoint[]): CurvePoint[] {
+  const groupSize = Math.ceil(points.length / MAX_POINT_COUNT);
+  return groups(points, (_point, index) => Math.floor(index / groupSize)).flatMap(
+    ([, group]) => greatest(group, (point) => point.value) ?? [],
   );
-  return { secondsPerPoint, points };
 }
 
 /**
@@ -47,11 +34,14 @@ function smoothQuantization(point: CurvePoint, index: number, points: readonly C
   return { ...point, plottedValue: (point.value + neighbourMean) / 2 };
 }
 
-export function buildSpeedCurve(speedPoints: readonly SpeedPoint[]): Curve {
-  const curve = buildCurve(speedPoints, (point) => point.jpm);
-  return { ...curve, points: curve.points.map(smoothQuantization) };
+/** Leaves out a partial last bucket, whose low count would draw a slowdown that did not happen. */
+export function buildSpeedCurve(speedPoints: readonly SpeedPoint[], elapsedSeconds: number): CurvePoint[] {
+  const points = speedPoints
+    .filter(({ offsetSec }) => offsetSec === 0 || offsetSec + SPEED_BUCKET_SECONDS <= elapsedSeconds)
+    .map(({ offsetSec, jpm }) => ({ offsetSec, value: jpm, plottedValue: jpm }));
+  return downsampleCurve(points).map(smoothQuantization);
 }
 
-export function buildHeartRateCurve(hrSamples: readonly HrSample[]): Curve {
-  return buildCurve(hrSamples, (sample) => sample.bpm);
+export function buildHeartRateCurve(hrSamples: readonly HrSample[]): CurvePoint[] {
+  return downsampleCurve(hrSamples.map(({ offsetSec, bpm }) => ({ offsetSec, value: bpm, plottedValue: bpm })));
 }

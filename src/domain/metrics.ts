@@ -1,3 +1,9 @@
+import type { SessionSummary } from './session';
+
+export function getElapsedSeconds({ activeSeconds, pausedSeconds, totalRestSeconds }: SessionSummary): number {
+  return activeSeconds + pausedSeconds + totalRestSeconds;
+}
+
 /** Jumps a minute; null without active time. */
 export function computePace(jumpCount: number, activeSeconds: number): number | null {
   return activeSeconds > 0 ? (jumpCount / activeSeconds) * 60 : null;

@@ -53,10 +53,24 @@ export const recordColors: Record<RecordKind, string> = {
   longestActive: colors.time,
 };
 
+export type Tone = 'success' | 'info' | 'warning' | 'error';
+
+export const toneColors: Record<Tone, string> = {
+  success: colors.accent,
+  info: colors.info,
+  warning: colors.warning,
+  error: colors.error,
+};
+
 /** `color` is #rrggbb. */
 export function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return color + alpha.toString(16).padStart(2, '0');
+}
+
+/** A rise of at least the 1 % that can be shown is green. A fall is no failure, so it stays neutral. */
+export function getChangeColor(relativeChange: number | null): string {
+  return relativeChange !== null && relativeChange >= 0.005 ? colors.accent : colors.textSecondary;
 }
 
 export function getTintStyle(color: string): { backgroundColor: string; borderColor: string } {

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Toast } from '../../context/OverlayContext';
+import { colors, getTintStyle, toneColors } from '../../theme/colors';
+import { XIcon } from '../../theme/icons';
+import { radii } from '../../theme/layout';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { StatusMessage } from '../common/StatusMessage';
+
+interface ToastCardProps {
+  toast: Toast;
+  onClose: () => void;
+}
+
+export function ToastCard({ toast: { tone, message, onRetry }, onClose }: ToastCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { backgroundColor, borderColor } = getTintStyle(toneColors[tone]);
+
+  function handleRetry(): void {
+    onClose();
+    onRetry?.();
+  }
+
+  return (
+    <Card style={[styles.card, { borderColor }]}>
+      <View style={[styles.statusBar, { backgroundColor: toneColors[tone] }]} />
+      <View style={[styles.content, { backgroundColor }]}>
+        <StatusMessage tone={tone} message={message}>
+          <IconButton
+            icon={XIcon}
+            label={t('common.close')}
+            color={colors.textMuted}
+            onPress={onClose}
+            style={styles.closeButton}
+          />
+        </StatusMessage>
+        {onRetry && <Button label={t('common.retry')} variant="secondary" onPress={handleRetry} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden', borderRadius: radii.rowGroup },
+  statusBar: { height: 3 },
+  content: { gap: 12, padding: 14 },
+  closeButton: { margin: -10 },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InfoCard } from '../components/common/InfoCard';
+import { ScreenScrollView } from '../components/common/ScreenScrollView';
+import { colors } from '../theme/colors';
+import { CloudOffIcon, HeartIcon, ShareIcon, SmartphoneIcon } from '../theme/icons';
+
+const TOPICS = [
+  { name: 'device', icon: SmartphoneIcon, color: colors.accent },
+  { name: 'health', icon: HeartIcon, color: colors.heartRate },
+  { name: 'sharing', icon: ShareIcon, color: colors.pace },
+  { name: 'backups', icon: CloudOffIcon, color: colors.time },
+] as const;
+
+export function PrivacyScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenScrollView>
+      {TOPICS.map(({ name, icon, color }) => (
+        <InfoCard
+          key={name}
+          icon={icon}
+          color={color}
+          title={t(`privacy.${name}.title`)}
+          body={t(`privacy.${name}.body`)}
+        />
+      ))}
+    </ScreenScrollView>
+  );
+}
