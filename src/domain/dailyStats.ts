@@ -4,18 +4,35 @@ import * as z from 'zod/mini';
 import { getSessionDate, type SessionSummary } from './session';
 import { getTimestampDate, getUtcOffsetMinutes } from './timestamp';
 
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const DATE_LINE_OFFSET_MINUTES = 12 * 60;
 
-export const dailyStatSchema = z.object({
+export interface DailyStat {
   /** yyyy-MM-dd */
-  date: z.iso.date(),
-  jumps: z.number(),
-  sessions: z.number(),
-  activeSeconds: z.number(),
+  date: string;
+  jumps: number;
+  sessions: number;
+  activeSeconds: number;
   /** Null when no session of the day measured energy. */
-  activeKcal: z.nullable(z.number()),
-});
-export type DailyStat = z.infer<typeof dailyStatSchema>;
+  activeKcal: number | null;
+}
+
+function isDailyStat(value: unknown): value is DailyStat {
+  const stat: Partial<Record<keyof DailyStat, unknown>> = value ?? {};
+  return (
+    typeof stat.date === 'string' &&
+    DATE_PATTERN.test(stat.date) &&
+    typeof stat.jumps === 'number' &&
+    typeof stat.sessions === 'number' &&
+    typeof stat.activeSeconds === 'number' &&
+    (stat.activeKcal === null || typeof stat.activeKcal === 'number')
+  );
+}
+
+// A predicate, because the Dashboard waits for this array and an object schema for each day is several times slower.
+export const dailyStatsSchema = z.custom<readonly DailyStat[]>(
+  (value) => Array.isArray(value) && value.every(isDailyStat),
+);
 
 /** Oldest first; only days with a session. */
 export function computeDailyStats(summaries: readonly SessionSummary[]): DailyStat[] {

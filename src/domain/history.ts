@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
 
-import { computeDailyStats, computeSkippedDates, dailyStatSchema } from './dailyStats';
+import { computeDailyStats, computeSkippedDates, dailyStatsSchema } from './dailyStats';
 import { computeRecords, personalRecordSchema, type Badge } from './records';
 import { sortByStart, type SessionSummary } from './session';
 
 export const historyOverviewSchema = z.object({
   /** Oldest first; only days with a session. */
-  dailyStats: z.readonly(z.array(dailyStatSchema)),
+  dailyStats: dailyStatsSchema,
   records: z.readonly(z.array(personalRecordSchema)),
   /** Dates that the user skipped by crossing the date line. They do not break a streak. */
   skippedDates: z.readonly(z.array(z.iso.date())),

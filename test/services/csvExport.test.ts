@@ -5,6 +5,8 @@ import { launchTestPhone } from '../support/testPhone';
 async function exportCsv(...sessions) {
   const phone = await launchTestPhone();
   for (const session of sessions) await phone.recordSession(session);
+  // Without an offset this is noon in the time zone of the test run.
+  phone.clock.setNow('2027-01-08T12:00:00');
   await phone.model.exportCsv();
   const [csvDocument] = phone.documents.sharedDocuments;
   return { ...csvDocument, rows: parse(csvDocument.text, { header: true }).data };

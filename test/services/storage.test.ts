@@ -136,6 +136,23 @@ describe.each([STORAGE_KEYS.settings, STORAGE_KEYS.overview, STORAGE_KEYS.tombst
   },
 );
 
+test.each([[null], [{ date: 'today' }], [{ jumps: '600' }], [{ activeKcal: undefined }]])(
+  'a stored daily stat with %j is corrupt',
+  async (changes) => {
+    const { phone } = await launchWithSession();
+    const { overview } = phone.getHistory();
+    const dailyStats = [changes && { ...overview.dailyStats[0], ...changes }];
+    await phone.keyValueStore.setItem(
+      STORAGE_KEYS.overview,
+      JSON.stringify({ schemaVersion: 1, ...overview, dailyStats }),
+    );
+
+    await phone.launchApp();
+
+    expect(phone.listNoticeKinds()).toEqual(['corruptValue']);
+  },
+);
+
 describe('a session whose month and own value are both corrupt', () => {
   async function launchWithLostSession() {
     const { phone, sessionId } = await launchWithSession();
