@@ -62,4 +62,11 @@ const withKnownRegions: ConfigPlugin = (expoConfig) =>
     return projectConfig;
   });
 
-export default withKnownRegions(config);
+/** Makes Hermes write its debug information to a source map and not into the bundle that users download. */
+const withSourceMap: ConfigPlugin = (expoConfig) =>
+  withXcodeProject(expoConfig, (projectConfig) => {
+    projectConfig.modResults.addBuildProperty('SOURCEMAP_FILE', '"$(SRCROOT)/main.jsbundle.map"', 'Release');
+    return projectConfig;
+  });
+
+export default withSourceMap(withKnownRegions(config));

@@ -16,7 +16,8 @@ function exportBundle(outputDirectory, ...options) {
   return path.join(outputDirectory, fileMetadata.ios.bundle);
 }
 
-const bytecode = readFileSync(exportBundle('dist/bytecode'));
+// As in the release build, a source map takes the debug information out of the bytecode.
+const bytecode = readFileSync(exportBundle('dist/bytecode', '--source-maps'));
 // The source map of the bytecode omits JSON modules, such as test fixtures, so the module list needs a second export.
 const scriptPath = exportBundle('dist/script', '--no-bytecode', '--no-minify', '--source-maps');
 const sourcePaths = JSON.parse(readFileSync(`${scriptPath}.map`, 'utf8')).sources;

@@ -92,6 +92,10 @@ describe('the phone app', () => {
     assert.ok(phone.infoPlist.UIApplicationSceneManifest);
   });
 
+  test('writes a source map in a release build', () => {
+    assert.equal(phone.buildSettings.SOURCEMAP_FILE, '$(SRCROOT)/main.jsbundle.map');
+  });
+
   test('has the product id that the watch derives from the bundle id', () => {
     assert.equal(phone.infoPlist.RopebeatUnlockProductId, `${phone.buildSettings.PRODUCT_BUNDLE_IDENTIFIER}.unlock`);
   });
