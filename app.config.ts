@@ -7,6 +7,7 @@ import englishStrings from './locales/en.json';
 const BUNDLE_ID = 'com.example.ropebeat';
 const APPLE_TEAM_ID: string | undefined = undefined;
 const SUPPORT_ADDRESS = 'support@example.com';
+const PRIVACY_POLICY_URL = 'https://example.com/privacy';
 // The watch app appends the same suffix to its WKCompanionAppBundleIdentifier.
 const UNLOCK_PRODUCT_ID = `${BUNDLE_ID}.unlock`;
 
@@ -52,7 +53,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['@bacons/apple-targets', { root: './watch' }],
   ],
-  extra: { supportAddress: SUPPORT_ADDRESS },
+  extra: { supportAddress: SUPPORT_ADDRESS, privacyPolicyUrl: PRIVACY_POLICY_URL },
 };
 
 /** Registers the languages with the Xcode project, whose template lists only English. */

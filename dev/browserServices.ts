@@ -25,6 +25,13 @@ function pickDocument(): Promise<PickedDocument | null> {
   });
 }
 
+/** In a browser, view-shot clones the page, which takes many seconds if it includes the charts of other screens. */
+function excludeOtherScreensFromCapture(): void {
+  document
+    .querySelectorAll('[role=tabpanel], [role=slider], [role=button]')
+    .forEach((element) => element.setAttribute('data-html2canvas-ignore', ''));
+}
+
 export const browserServices: Pick<Services, 'keyValueStore' | 'documents' | 'imageSharer'> = {
   // AsyncStorage holds only about 5 MB in a browser.
   keyValueStore: {
@@ -36,6 +43,7 @@ export const browserServices: Pick<Services, 'keyValueStore' | 'documents' | 'im
   documents: { shareDocument: downloadDocument, pickDocument },
   imageSharer: {
     shareView: async (view, pixelSize) => {
+      excludeOtherScreensFromCapture();
       const imageUri = await captureRef(view, { result: 'data-uri', ...pixelSize });
       await showSystemSheet({ title: 'Share sheet', imageUri });
     },

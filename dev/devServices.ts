@@ -26,7 +26,7 @@ export function createDevServices(): DevServices {
     Platform.OS === 'web' ? browserServices : { keyValueStore: AsyncStorage, documents, imageSharer };
   return {
     ...hostServices,
-    appInfo: { version, supportAddress: 'support@example.com' },
+    appInfo: { version, supportAddress: 'support@example.com', privacyPolicyUrl: 'https://example.com/privacy' },
     clock: { getNow: () => new Date() },
     createUuid: randomUUID,
     keyValueStore: createFaultyKeyValueStore(hostServices.keyValueStore),

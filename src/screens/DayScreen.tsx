@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { HistoryPlaceholder } from '../components/common/HistoryPlaceholder';
 import { PeriodStepper } from '../components/common/PeriodStepper';
 import { ScreenScrollView } from '../components/common/ScreenScrollView';
+import { DayCard } from '../components/dashboard/DayCard';
 import { DaySessions } from '../components/sessions/DaySessions';
 import { useToday } from '../context/ClockContext';
 import { useLocale } from '../context/LocaleContext';
 import { shiftDate } from '../domain/calendar';
-import { getLastShownDate } from '../domain/dayTotals';
+import { findDailyStat, getLastShownDate } from '../domain/dayTotals';
 import { useHistory } from '../hooks/useHistory';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -15,7 +16,9 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
   const { date } = route.params;
   const { formatDate } = useLocale();
   const { overview, sessions } = useHistory();
-  const lastDate = getLastShownDate(overview?.dailyStats ?? [], useToday());
+  const dailyStats = overview?.dailyStats ?? [];
+  const dailyStat = findDailyStat(dailyStats, date);
+  const lastDate = getLastShownDate(dailyStats, useToday());
 
   return (
     <ScreenScrollView>
@@ -25,6 +28,7 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
         hasNext={date < lastDate}
         onStep={(days) => navigation.setParams({ date: shiftDate(date, { days }) })}
       />
+      {dailyStat && <DayCard dailyStat={dailyStat} />}
       {sessions ? <DaySessions sessionIndex={sessions} date={date} /> : <HistoryPlaceholder />}
     </ScreenScrollView>
   );

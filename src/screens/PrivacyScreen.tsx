@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
+import { Button } from '../components/common/Button';
 import { InfoCard } from '../components/common/InfoCard';
 import { ScreenScrollView } from '../components/common/ScreenScrollView';
+import { useServices } from '../context/AppModelContext';
+import { useOverlays } from '../context/OverlayContext';
 import { colors } from '../theme/colors';
 import { CloudOffIcon, HeartIcon, ShareIcon, SmartphoneIcon } from '../theme/icons';
 
@@ -15,6 +19,13 @@ const TOPICS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
+  const url = useServices().appInfo.privacyPolicyUrl;
+  const { showToast } = useOverlays();
+
+  function openPolicy(): void {
+    Linking.openURL(url).catch(() => showToast({ tone: 'error', message: t('privacy.policyFailed', { url }) }));
+  }
+
   return (
     <ScreenScrollView>
       {TOPICS.map(({ name, icon, color }) => (
@@ -26,6 +37,7 @@ export function PrivacyScreen(): ReactElement {
           body={t(`privacy.${name}.body`)}
         />
       ))}
+      <Button label={t('privacy.policy')} variant="secondary" onPress={openPolicy} />
     </ScreenScrollView>
   );
 }

@@ -19,6 +19,7 @@ export interface Services {
 export interface AppInfo {
   version: string;
   supportAddress: string;
+  privacyPolicyUrl: string;
 }
 
 export interface Clock {

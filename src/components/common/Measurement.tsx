@@ -4,10 +4,12 @@ import { StyleSheet, Text } from 'react-native';
 import { ThemedText } from './ThemedText';
 import { colors } from '../../theme/colors';
 
+const UNIT_FONT_SIZES = { hero: 18, stat: 13, metric: 13, value: 11 };
+
 interface MeasurementProps {
   value: string;
   unit?: string;
-  preset: 'hero' | 'stat' | 'metric';
+  preset: keyof typeof UNIT_FONT_SIZES;
   color?: string;
 }
 
@@ -15,12 +17,11 @@ export function Measurement({ value, unit, preset, color }: MeasurementProps): R
   return (
     <ThemedText preset={preset} color={color} isSingleLine>
       {value}
-      {unit !== undefined && <Text style={[styles.unit, preset === 'hero' && styles.heroUnit]}> {unit}</Text>}
+      {unit !== undefined && <Text style={[styles.unit, { fontSize: UNIT_FONT_SIZES[preset] }]}> {unit}</Text>}
     </ThemedText>
   );
 }
 
 const styles = StyleSheet.create({
-  unit: { color: colors.textMuted, fontSize: 13, fontWeight: '600', letterSpacing: 0 },
-  heroUnit: { fontSize: 17 },
+  unit: { color: colors.textMuted, fontWeight: '600', letterSpacing: 0 },
 });

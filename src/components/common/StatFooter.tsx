@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Measurement } from './Measurement';
 import { ThemedText } from './ThemedText';
 import { colors } from '../../theme/colors';
 
 interface StatFooterProps {
-  stats: { label: string; value: string; color?: string }[];
+  stats: { label: string; value: string; unit?: string; color?: string }[];
 }
 
 /** A row of labelled figures under a divider, at the foot of a card. */
 export function StatFooter({ stats }: StatFooterProps): ReactElement {
   return (
     <View style={styles.footer}>
-      {stats.map(({ label, value, color }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.stat}>
+      {stats.map(({ label, value, unit, color }) => (
+        <View key={label} accessible aria-label={`${label}: ${value}${unit ?? ''}`} style={styles.stat}>
           <ThemedText preset="caption" style={styles.label}>
             {label}
           </ThemedText>
-          <ThemedText preset="cardTitle" color={color}>
-            {value}
-          </ThemedText>
+          <Measurement preset="value" value={value} unit={unit} color={color} />
         </View>
       ))}
     </View>

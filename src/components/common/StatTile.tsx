@@ -35,7 +35,7 @@ export function StatTile({ label, value, unit, caption, icon: TileIcon, color }:
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, justifyContent: 'space-between', gap: 3, padding: 12, borderRadius: radii.rowGroup },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  label: { flex: 1 },
+  tile: { flex: 1, gap: 3, padding: 12, borderRadius: radii.rowGroup },
+  header: { flexGrow: 1, flexDirection: 'row', gap: 4 },
+  label: { flex: 1, paddingTop: 2 },
 });

@@ -6,7 +6,7 @@ import { HeatmapCard } from './HeatmapCard';
 import { OnboardingCards } from './OnboardingCards';
 import { QuarantineCard } from './QuarantineCard';
 import { RecordsCard } from './RecordsCard';
-import { TodayCard } from './TodayCard';
+import { DayCard } from './DayCard';
 import { TotalsTiles } from './TotalsTiles';
 import { WeekCard } from './WeekCard';
 import { useToday } from '../../context/ClockContext';
@@ -39,7 +39,7 @@ export function DashboardCards({ overview: { dailyStats, records }, streaks }: D
   return (
     <>
       {hasQuarantinedSessions && <QuarantineCard />}
-      <TodayCard dailyStat={findDailyStat(dailyStats, today)} />
+      <DayCard dailyStat={findDailyStat(dailyStats, today)} />
       <TotalsTiles dailyStats={dailyStats} streaks={streaks} />
       <WeekCard dailyStats={dailyStats} lastDate={lastDate} />
       <OnboardingCards />

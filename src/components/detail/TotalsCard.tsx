@@ -21,8 +21,8 @@ export function TotalsCard({ session }: TotalsCardProps): ReactElement {
       <StatFooter
         stats={[
           { label: t('metrics.active'), value: formatDuration(session.activeSeconds) },
-          { label: t('metrics.avgPace'), value: t('amounts.pace', { value: session.avgJpm }) },
-          { label: t('metrics.peak'), value: t('amounts.pace', { value: session.peakJpm }) },
+          { label: t('metrics.avgPace'), value: formatNumber(session.avgJpm), unit: t('units.perMinute') },
+          { label: t('metrics.peak'), value: formatNumber(session.peakJpm), unit: t('units.perMinute') },
           { label: t('metrics.longestRun'), value: formatNumber(session.longestRun) },
         ]}
       />

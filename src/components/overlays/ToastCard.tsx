@@ -21,8 +21,8 @@ export function ToastCard({ toast: { tone, message, onRetry }, onClose }: ToastC
   const { backgroundColor, borderColor } = getTintStyle(toneColors[tone]);
 
   function handleRetry(): void {
-    onClose();
     onRetry?.();
+    onClose();
   }
 
   return (

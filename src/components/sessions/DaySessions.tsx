@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SessionRow } from './SessionRow';
-import { sumJumps } from '../../domain/dayTotals';
 import type { SessionIndex } from '../../domain/history';
 import { selectSessions } from '../../domain/sessionGroups';
 import { CalendarXIcon } from '../../theme/icons';
@@ -26,11 +25,7 @@ export function DaySessions({ sessionIndex, date }: DaySessionsProps): ReactElem
 
   return (
     <>
-      <Heading
-        level="section"
-        title={t('amounts.jumps', { count: sumJumps(sessions) })}
-        caption={t('amounts.sessions', { count: sessions.length })}
-      />
+      <Heading level="section" title={t('amounts.sessions', { count: sessions.length })} />
       <View>
         {sessions.map((session, index) => (
           <SessionRow

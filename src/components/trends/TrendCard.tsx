@@ -39,15 +39,12 @@ export function TrendCard({
   const { t } = useTranslation();
   const { formatChange, formatDate, formatNumber } = useLocale();
   const { labelStyle, labelStride, captionStyle } = BUCKET_FORMATS[period.kind];
+  const unit = metric === 'pace' ? t('units.perMinute') : undefined;
   const change = computeRelativeChange(values[metric], comparisonValues[metric]);
 
   function formatWithUnit(value: number): string {
     if (metric === 'pace') return t('amounts.pace', { value });
     return metric === 'sessionCount' ? t('amounts.sessions', { count: value }) : t('amounts.jumps', { count: value });
-  }
-
-  function formatSummary(value: number | null): string {
-    return metric === 'pace' && value !== null ? formatWithUnit(value) : formatNumber(value);
   }
 
   const slots = buckets.map((bucket, index) => ({
@@ -83,9 +80,9 @@ export function TrendCard({
       )}
       <StatFooter
         stats={[
-          { label: t(`trends.summaries.${metric}`), value: formatSummary(values[metric]) },
+          { label: t(`trends.summaries.${metric}`), value: formatNumber(values[metric]), unit },
           { label: t('trends.change'), value: formatChange(change), color: getChangeColor(change) },
-          { label: t('trends.before'), value: formatSummary(comparisonValues[metric]) },
+          { label: t('trends.before'), value: formatNumber(comparisonValues[metric]), unit },
         ]}
       />
     </Card>

@@ -49,7 +49,7 @@ export const en = {
   },
   dashboard: {
     goal: 'of {{goal, number}} jumps',
-    ringLabel: 'Today: {{jumps, number}} of {{goal, number}} jumps',
+    ringLabel: '{{jumps, number}} of {{goal, number}} jumps',
     streak: 'Streak',
     bestStreak: 'Best {{days}}',
     allTime: 'All time',
@@ -207,7 +207,7 @@ export const en = {
     general: 'General',
     language: 'Language',
     deviceLanguage: 'Same as iPhone',
-    languageNote: 'Your watch shows and speaks this language too.',
+    languageNote: 'Your watch uses this language too.',
     data: 'Data',
     help: 'Help',
     version: 'Version {{version}}',
@@ -324,6 +324,8 @@ export const en = {
   },
   privacy: {
     title: 'Privacy',
+    policy: 'Read the privacy policy',
+    policyFailed: 'Couldn’t open {{url}}',
     device: {
       title: 'It stays on your devices',
       body: 'Ropebeat has no account, no server, no ads and no tracking. Workouts go straight from your watch to your iPhone.',

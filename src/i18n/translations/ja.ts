@@ -41,7 +41,7 @@ export const ja: Translation = {
   },
   dashboard: {
     goal: '目標 {{goal, number}}回',
-    ringLabel: '今日：{{jumps, number}}回、目標{{goal, number}}回',
+    ringLabel: '{{jumps, number}}回、目標{{goal, number}}回',
     streak: '連続日数',
     bestStreak: '最長{{days}}',
     allTime: '累計',
@@ -88,7 +88,7 @@ export const ja: Translation = {
     showAll: '{{total, number}}件すべて表示',
     showFewer: '表示を減らす',
     sets: 'セット',
-    setLabel: '第{{position, number}}セット',
+    setLabel: 'セット{{position, number}}',
     intervalPlan: 'ジャンプ {{jump}} · 休憩 {{rest}}',
     target: '目標',
     targetReached: '達成',
@@ -303,6 +303,8 @@ export const ja: Translation = {
   },
   privacy: {
     title: 'プライバシー',
+    policy: 'プライバシーポリシーを読む',
+    policyFailed: '{{url}} を開けませんでした',
     device: {
       title: 'データは端末の中だけ',
       body: 'アカウント、サーバー、広告、トラッキングはありません。ワークアウトはApple WatchからiPhoneへ直接送られます。',

@@ -41,7 +41,7 @@ export const ko: Translation = {
   },
   dashboard: {
     goal: '목표 {{goal, number}}회',
-    ringLabel: '오늘: 목표 {{goal, number}}회 중 {{jumps, number}}회',
+    ringLabel: '목표 {{goal, number}}회 중 {{jumps, number}}회',
     streak: '연속 일수',
     bestStreak: '최고 {{days}}',
     allTime: '누적',
@@ -315,6 +315,8 @@ export const ko: Translation = {
   },
   privacy: {
     title: '개인정보 보호',
+    policy: '개인정보 처리방침 보기',
+    policyFailed: '{{url}} 페이지를 열 수 없습니다',
     device: {
       title: '내 기기에만 저장됩니다',
       body: '계정, 서버, 광고, 추적이 없습니다. 운동은 Apple Watch에서 iPhone으로 바로 전달됩니다.',

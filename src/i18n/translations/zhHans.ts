@@ -41,7 +41,7 @@ export const zhHans: Translation = {
   },
   dashboard: {
     goal: '目标 {{goal, number}} 个',
-    ringLabel: '今天：{{jumps, number}} 个，目标 {{goal, number}} 个',
+    ringLabel: '{{jumps, number}} 个，目标 {{goal, number}} 个',
     streak: '连续打卡',
     bestStreak: '最长 {{days}}',
     allTime: '累计',
@@ -288,6 +288,8 @@ export const zhHans: Translation = {
   },
   privacy: {
     title: '隐私',
+    policy: '阅读隐私政策',
+    policyFailed: '无法打开 {{url}}',
     device: {
       title: '数据只在你的设备上',
       body: 'Ropebeat 没有账户、服务器、广告和跟踪。训练会从手表直接传到 iPhone。',

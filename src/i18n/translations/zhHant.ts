@@ -41,7 +41,7 @@ export const zhHant: Translation = {
   },
   dashboard: {
     goal: '目標 {{goal, number}} 下',
-    ringLabel: '今天：{{jumps, number}} 下，目標 {{goal, number}} 下',
+    ringLabel: '{{jumps, number}} 下，目標 {{goal, number}} 下',
     streak: '連續天數',
     bestStreak: '最長 {{days}}',
     allTime: '累計',
@@ -288,6 +288,8 @@ export const zhHant: Translation = {
   },
   privacy: {
     title: '隱私權',
+    policy: '閱讀隱私權政策',
+    policyFailed: '無法打開 {{url}}',
     device: {
       title: '資料只在你的裝置上',
       body: 'Ropebeat 沒有帳號、伺服器、廣告和追蹤。訓練會從手錶直接傳到 iPhone。',

@@ -13,11 +13,11 @@ import { Card } from '../common/Card';
 import { Measurement } from '../common/Measurement';
 import { ThemedText } from '../common/ThemedText';
 
-interface TodayCardProps {
+interface DayCardProps {
   dailyStat: DailyStat | undefined;
 }
 
-export function TodayCard({ dailyStat }: TodayCardProps): ReactElement {
+export function DayCard({ dailyStat }: DayCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useLocale();
   const { dailyGoal } = usePreferences();
