@@ -6,7 +6,10 @@ import { createNativeServices } from '../../src/native/createNativeServices';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), requireNativeModule: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
 jest.mock('expo-constants', () => ({
-  expoConfig: { version: '1.2.3', extra: { supportAddress: 'help@example.org' } },
+  expoConfig: {
+    version: '1.2.3',
+    extra: { supportAddress: 'help@example.org', privacyPolicyUrl: 'https://example.org/privacy' },
+  },
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -21,6 +24,10 @@ test.each(['billing', 'health-store', 'watch-connectivity'])(
   },
 );
 
-test('appInfo holds the version and the support address of the app config', () => {
-  expect(createNativeServices().appInfo).toEqual({ version: '1.2.3', supportAddress: 'help@example.org' });
+test('appInfo holds the version and the addresses of the app config', () => {
+  expect(createNativeServices().appInfo).toEqual({
+    version: '1.2.3',
+    supportAddress: 'help@example.org',
+    privacyPolicyUrl: 'https://example.org/privacy',
+  });
 });
