@@ -1,4 +1,5 @@
 import { MAX_SESSION_FILE_BYTES } from '../../src/domain/sessionFile';
+import { STORAGE_KEYS } from '../../src/services/storageKeys';
 import { buildSessionFile } from '../support/buildSession';
 import { createTestPhone, launchTestPhone } from '../support/testPhone';
 
@@ -132,6 +133,20 @@ describe('a failed write', () => {
 
     expect(phone.listSessionIds()).toEqual([session.id]);
     expect(phone.listNoticeKinds()).toEqual([]);
+  });
+
+  test('of the month alone is completed by Retry', async () => {
+    const phone = await launchTestPhone();
+    const { setItem } = phone.keyValueStore;
+    const monthKey = STORAGE_KEYS.month('2027-01');
+    phone.keyValueStore.setItem = (key, value) =>
+      key === monthKey ? Promise.reject(new Error('ENOSPC')) : setItem(key, value);
+    const { session } = await phone.recordSession();
+
+    phone.keyValueStore.setItem = setItem;
+    await phone.retryNotice('writeFailed');
+
+    expect(await phone.keyValueStore.getItem(monthKey)).toContain(session.id);
   });
 
   test('raises the notice again when Retry fails', async () => {

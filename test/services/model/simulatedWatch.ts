@@ -2,7 +2,7 @@
 export function createSimulatedWatch({ watchInbox, healthStore }) {
   const filesById = new Map();
   const acknowledgedIds = new Set();
-  const retriedIds = new Set();
+  const lateSavedIds = new Set();
   let installationId = null;
 
   function sendFile(file) {
@@ -19,17 +19,21 @@ export function createSimulatedWatch({ watchInbox, healthStore }) {
   }
 
   return {
-    /** The sessions whose Health save the watch retried, possibly at the same time as the phone. */
-    retriedIds,
+    /** The sessions whose workout reached Health late, possibly during the phone's own save. */
+    lateSavedIds,
     sendFile,
     finishWorkout(file) {
       filesById.set(file.session.id, file);
       if (file.session.isSavedToHealth) saveToHealth(file);
     },
+    saveLate(file) {
+      lateSavedIds.add(file.session.id);
+      healthStore.addSessionFile(JSON.stringify(file));
+    },
     resendFiles: () => listUnacknowledgedFiles().forEach(sendFile),
     retryHealthSaves() {
       for (const file of listUnacknowledgedFiles().filter(({ session }) => !session.isSavedToHealth)) {
-        retriedIds.add(file.session.id);
+        lateSavedIds.add(file.session.id);
         saveToHealth(file);
       }
     },

@@ -30,7 +30,7 @@ export async function createSimulation() {
   const { saveWorkout } = healthStore;
   healthStore.saveWorkout = (workout) => {
     const { sessionId } = workout;
-    if (healthStore.listSessionIds().includes(sessionId) && !watch.retriedIds.has(sessionId)) {
+    if (healthStore.listSessionIds().includes(sessionId) && !watch.lateSavedIds.has(sessionId)) {
       redundantlySavedIds.push(sessionId);
     }
     return saveWorkout(workout);
@@ -92,6 +92,14 @@ export async function createSimulation() {
       if (isSent) watch.sendFile(file);
     },
     deliverAnyFile: ({ index }) => files.length > 0 && watch.sendFile(selectItem(files, index)),
+    /** Health syncs a workout from the watch after the phone has deleted its session. */
+    syncDeletedWorkout({ index }) {
+      const file = selectItem(
+        files.filter(({ session }) => expectationsById.get(session.id) === 'deleted'),
+        index,
+      );
+      if (file) watch.saveLate(file);
+    },
     resendFiles: watch.resendFiles,
     receiveUpdates: watch.receiveUpdates,
     retryHealthSaves: watch.retryHealthSaves,

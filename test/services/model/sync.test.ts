@@ -40,6 +40,7 @@ const command = fc.oneof(
   defineCommand('resendFiles', 2),
   defineCommand('receiveUpdates', 2),
   defineCommand('retryHealthSaves', 1),
+  defineCommand('syncDeletedWorkout', 1, { index }),
   defineCommand('deleteSession', 4, { index }),
   defineCommand('exportBackup', 3),
   defineCommand('restoreBackup', 4, { index, includeDeleted: fc.boolean() }),
