@@ -29,6 +29,7 @@ export function createDevServices(): DevServices {
     appInfo: { version, supportAddress: 'support@example.com', privacyPolicyUrl: 'https://example.com/privacy' },
     clock: { getNow: () => new Date() },
     createUuid: randomUUID,
+    logError: console.info,
     keyValueStore: createFaultyKeyValueStore(hostServices.keyValueStore),
     watchInbox: createFakeWatchInbox(),
     healthStore: createFakeHealthStore(),

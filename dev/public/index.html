@@ -19,6 +19,12 @@
         display: flex;
       }
 
+      /* iOS keeps a covered screen laid out. Without a size, its FlashList would mount every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* The rest imitates what iOS draws itself: its font, hidden scroll bars and the switch. */
       #root * {
         font-family: -apple-system, BlinkMacSystemFont, Inter, 'Segoe UI', Helvetica, sans-serif !important;

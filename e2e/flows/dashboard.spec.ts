@@ -45,3 +45,12 @@ test('a tab keeps its scroll position', async ({ page, phone }) => {
 
   await expect(page.getByText('Personal records')).toBeInViewport();
 });
+
+test('a press on the selected tab scrolls it to the top', async ({ page, phone }) => {
+  await phone.launchScenario('trial');
+  await page.getByText('Personal records').scrollIntoViewIfNeeded();
+
+  await phone.openTab('Dashboard');
+
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeInViewport();
+});

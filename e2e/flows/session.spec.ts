@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { test } from '../support/phone';
+import { NOW, test } from '../support/phone';
 
 /** The screen coordinates of the middle of an SVG path. */
 function getPathMidpoint(path) {
@@ -70,4 +70,26 @@ test('leaving a report with typed notes asks first', async ({ page, phone }) => 
   await phone.pressButton('Keep editing');
 
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Too few');
+});
+
+test('a tap that lands as the confirmation opens deletes nothing', async ({ page, phone }) => {
+  await phone.launchScenario('trial');
+  await phone.openTab('Sessions');
+  const swipedRow = await phone.swipeToDelete(/Today/);
+  await page.clock.pauseAt(Date.parse(NOW) + 600_000);
+
+  await swipedRow.pressDelete();
+  await phone.getButton('Delete').click({ force: true });
+
+  await expect(page.getByRole('dialog')).toContainText('Delete this session?');
+});
+
+test('the session list stays virtualised behind an open session', async ({ page, phone }) => {
+  await phone.launchScenario('demo');
+  await phone.openTab('Sessions');
+
+  await phone.pressButton(/Today/);
+
+  await expect(phone.getChart('Speed')).toBeVisible();
+  expect(await page.getByTestId(/^delete-/).count()).toBeLessThan(50);
 });

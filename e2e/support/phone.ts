@@ -13,12 +13,12 @@ export class Phone {
   async launchScenario(scenarioName: string, now = NOW) {
     await this.page.clock.setSystemTime(now);
     await this.page.goto(`/?scenario=${scenarioName}`, { timeout: LAUNCH_TIMEOUT_MS });
-    await expect(this.page.getByRole('tablist')).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
+    await expect(this.page.getByTestId('tab-bar')).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
     await expect(this.page.getByRole('progressbar')).toHaveCount(0);
   }
 
   openTab(name: string) {
-    return this.page.getByRole('tab', { name, exact: true }).click();
+    return this.page.getByTestId('tab-bar').getByRole('button', { name, exact: true }).click();
   }
 
   getButton(name: string | RegExp) {

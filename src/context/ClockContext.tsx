@@ -7,15 +7,15 @@ import { type Access, getAccess } from '../domain/trial';
 import { useForegroundListener } from '../hooks/useForegroundListener';
 import { useStore } from '../hooks/useStore';
 
-export interface Plan {
-  /** `unknown` until the settings are read. */
+interface AccessState extends Omit<Access, 'kind'> {
   kind: Access['kind'] | 'unknown';
-  trialDaysLeft: number;
 }
 
 export const [TodayContext, useToday] = createRequiredContext<string>('TodayContext');
-export const [PlanContext, usePlan] = createRequiredContext<Plan>('PlanContext');
+export const [AccessContext, useAccess] = createRequiredContext<AccessState>('AccessContext');
 
+/** Applies until the settings are read. */
+const UNKNOWN_ACCESS: AccessState = { kind: 'unknown', trialDaysLeft: 0 };
 const MINUTE_MS = 60_000;
 
 /** Provides what time alone changes: the date and the trial. Consumers re-render only when their value differs. */
@@ -30,14 +30,12 @@ export function ClockProvider({ children }: PropsWithChildren): ReactElement {
     return () => clearTimeout(timer);
   }, [clock, now]);
 
-  const access = settings && getAccess(settings, now);
-  const kind = access?.kind ?? 'unknown';
-  const trialDaysLeft = access?.kind === 'trial' ? access.daysLeft : 0;
-  const plan = useMemo((): Plan => ({ kind, trialDaysLeft }), [kind, trialDaysLeft]);
+  const { kind, trialDaysLeft } = settings ? getAccess(settings, now) : UNKNOWN_ACCESS;
+  const access = useMemo((): AccessState => ({ kind, trialDaysLeft }), [kind, trialDaysLeft]);
 
   return (
     <TodayContext value={getLocalDate(now)}>
-      <PlanContext value={plan}>{children}</PlanContext>
+      <AccessContext value={access}>{children}</AccessContext>
     </TodayContext>
   );
 }

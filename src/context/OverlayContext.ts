@@ -7,6 +7,8 @@ export interface Toast {
   tone: Tone;
   message: string;
   onRetry?: () => void;
+  /** The error behind the message, for the log. */
+  cause?: unknown;
 }
 
 export interface DialogOptions<Choice extends string> {

@@ -1,5 +1,6 @@
 // A `date` is a calendar day as yyyy-MM-dd. It has no time zone, and dates sort as text.
 import { add } from 'date-fns/add';
+import { millisecondsInDay } from 'date-fns/constants';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -11,7 +12,6 @@ export interface DateRange {
 }
 
 export const DAYS_PER_WEEK = 7;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function getLocalDate(instant: Date): string {
   return formatISO(instant, { representation: 'date' });
@@ -23,7 +23,7 @@ export function shiftDate(date: string, offset: { days?: number; months?: number
 
 export function countDaysBetween(earlierDate: string, laterDate: string): number {
   // Date.parse reads a bare date as UTC, where every day has 24 hours.
-  return (Date.parse(laterDate) - Date.parse(earlierDate)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
 }
 
 export function listDates({ startDate, endDate }: DateRange): string[] {

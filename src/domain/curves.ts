@@ -1,4 +1,4 @@
-import { greatest, groups } from 'd3-array';
+import { groups, mean } from 'd3-array';
 
 import { type HrSample, SPEED_BUCKET_SECONDS, type SpeedPoint } from './session';
 
@@ -10,16 +10,28 @@ export interface CurvePoint {
   plottedValue: number;
 }
 
-/** 15 minutes of buckets, which is about one for every 1.5 pt of a phone's chart. */
-const MAX_POINT_COUNT = 180;
+/** A longer session has more buckets than a phone's chart has points of width. */
+const MAX_UNAVERAGED_SECONDS = 1800;
+const AVERAGING_STEP_SECONDS = 30;
+const MAX_AVERAGED_POINT_COUNT = 90;
 const JPM_PER_JUMP = 60 / SPEED_BUCKET_SECONDS;
 
-/** A longer session keeps the highest point of each stretch, so every value shown was measured and the peak stays. */
-function downsampleCurve(points: readonly CurvePoint[]): CurvePoint[] {
-  const groupSize = Math.ceil(points.length / MAX_POINT_COUNT);
-  return groups(points, (_point, index) => Math.floor(index / groupSize)).flatMap(
-    ([, group]) => greatest(group, (point) => point.value) ?? [],
-  );
+/** The span that one point averages: 5 s, or a multiple of 30 s in a long session. */
+export function getSecondsPerPoint(elapsedSeconds: number): number {
+  if (elapsedSeconds <= MAX_UNAVERAGED_SECONDS) return SPEED_BUCKET_SECONDS;
+  return Math.ceil(elapsedSeconds / MAX_AVERAGED_POINT_COUNT / AVERAGING_STEP_SECONDS) * AVERAGING_STEP_SECONDS;
+}
+
+function buildCurve<Sample extends { offsetSec: number }>(
+  samples: readonly Sample[],
+  elapsedSeconds: number,
+  getValue: (sample: Sample) => number,
+): CurvePoint[] {
+  const secondsPerPoint = getSecondsPerPoint(elapsedSeconds);
+  return groups(samples, ({ offsetSec }) => offsetSec - (offsetSec % secondsPerPoint)).map(([offsetSec, group]) => {
+    const value = mean(group, getValue) ?? 0;
+    return { offsetSec, value, plottedValue: value };
+  });
 }
 
 /**
@@ -36,12 +48,12 @@ function smoothQuantization(point: CurvePoint, index: number, points: readonly C
 
 /** Leaves out a partial last bucket, whose low count would draw a slowdown that did not happen. */
 export function buildSpeedCurve(speedPoints: readonly SpeedPoint[], elapsedSeconds: number): CurvePoint[] {
-  const points = speedPoints
-    .filter(({ offsetSec }) => offsetSec === 0 || offsetSec + SPEED_BUCKET_SECONDS <= elapsedSeconds)
-    .map(({ offsetSec, jpm }) => ({ offsetSec, value: jpm, plottedValue: jpm }));
-  return downsampleCurve(points).map(smoothQuantization);
+  const wholeBuckets = speedPoints.filter(
+    ({ offsetSec }) => offsetSec === 0 || offsetSec + SPEED_BUCKET_SECONDS <= elapsedSeconds,
+  );
+  return buildCurve(wholeBuckets, elapsedSeconds, (point) => point.jpm).map(smoothQuantization);
 }
 
-export function buildHeartRateCurve(hrSamples: readonly HrSample[]): CurvePoint[] {
-  return downsampleCurve(hrSamples.map(({ offsetSec, bpm }) => ({ offsetSec, value: bpm, plottedValue: bpm })));
+export function buildHeartRateCurve(hrSamples: readonly HrSample[], elapsedSeconds: number): CurvePoint[] {
+  return buildCurve(hrSamples, elapsedSeconds, (sample) => sample.bpm);
 }

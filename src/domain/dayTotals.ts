@@ -13,7 +13,7 @@ const MAX_DAYS_AHEAD = 2;
 
 const dateBisector = bisector((dailyStat: DailyStat) => dailyStat.date);
 
-export function selectDailyStats(dailyStats: readonly DailyStat[], { startDate, endDate }: DateRange): DailyStat[] {
+function selectDailyStats(dailyStats: readonly DailyStat[], { startDate, endDate }: DateRange): DailyStat[] {
   return dailyStats.slice(dateBisector.left(dailyStats, startDate), dateBisector.right(dailyStats, endDate));
 }
 

@@ -7,7 +7,7 @@ export const RECORD_KINDS = ['mostJumps', 'longestRun', 'fastestAvgJpm', 'longes
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 /** The active time that a session needs for its pace to be a record. */
-export const MIN_PACE_RECORD_SECONDS = 30;
+const MIN_PACE_RECORD_SECONDS = 30;
 
 export const personalRecordSchema = z.object({
   kind: z.enum(RECORD_KINDS),

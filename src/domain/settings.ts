@@ -10,6 +10,8 @@ export const DAILY_GOAL_RANGE = { minimum: 100, maximum: 10_000, step: 100 } as 
 
 /** The preferences that the watch can change too. */
 export const WATCH_DEFAULT_NAMES = ['voice', 'haptics', 'autoPause', 'announceEvery'] as const;
+/** Dismissed cards are not restored, so that a new phone still shows the trial terms and offers the reload. */
+const RESTORABLE_NAMES = [...WATCH_DEFAULT_NAMES, 'dailyGoal', 'language'] as const;
 
 function createRangeSchema(range: { minimum: number; maximum: number; step: number }): z.ZodMiniType<number> {
   return z.int().check(z.gte(range.minimum), z.lte(range.maximum), z.multipleOf(range.step));
@@ -66,7 +68,6 @@ export function applySettingsChanges(
 
 /** The values of `restored` for the preferences that are at their default in `current`. */
 export function selectRestorablePreferences(current: Preferences, restored: Preferences): Partial<Preferences> {
-  const names = Object.keys(DEFAULT_PREFERENCES) as (keyof Preferences)[];
-  const unchangedNames = names.filter((name) => current[name] === DEFAULT_PREFERENCES[name]);
+  const unchangedNames = RESTORABLE_NAMES.filter((name) => current[name] === DEFAULT_PREFERENCES[name]);
   return Object.fromEntries(unchangedNames.map((name) => [name, restored[name]]));
 }

@@ -26,7 +26,11 @@ export function useBackupRestore(): Task {
     const result = await appModel.openBackup();
     if (result.status === 'cancelled') return;
     if (result.status === 'refused') {
-      showToast({ tone: 'error', message: t(`backup.refusals.${result.reason}`, { megabytes: MAX_BACKUP_MEGABYTES }) });
+      showToast({
+        tone: 'error',
+        message: t(`backup.refusals.${result.reason}`, { megabytes: MAX_BACKUP_MEGABYTES }),
+        cause: result.cause,
+      });
       return;
     }
 
@@ -40,8 +44,8 @@ export function useBackupRestore(): Task {
         tone: counts.refusedCount > 0 ? 'warning' : 'success',
         message: t('backup.restored', { ...counts }),
       });
-    } catch {
-      showToast({ tone: 'error', message: t('backup.restoreFailed'), onRetry: restart });
+    } catch (cause) {
+      showToast({ tone: 'error', message: t('backup.restoreFailed'), onRetry: restart, cause });
     }
   });
 }

@@ -9,8 +9,8 @@ export function useExport(exportFile: (onProgress: ProgressListener) => Promise<
   const { showToast } = useOverlays();
 
   return useTask(({ onProgress, restart }) =>
-    exportFile(onProgress).catch(() =>
-      showToast({ tone: 'error', message: t('backup.exportFailed'), onRetry: restart }),
+    exportFile(onProgress).catch((cause: unknown) =>
+      showToast({ tone: 'error', message: t('backup.exportFailed'), onRetry: restart, cause }),
     ),
   );
 }

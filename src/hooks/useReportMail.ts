@@ -61,8 +61,8 @@ export function useReportMail(options: ReportMailOptions): Task {
     try {
       const canSendMail = await mailComposer.isAvailable();
       await (canSendMail ? composeMail(body) : copyReport(body));
-    } catch {
-      showToast({ tone: 'error', message: t('report.failed') });
+    } catch (cause) {
+      showToast({ tone: 'error', message: t('report.failed'), cause });
     }
   });
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Progress, ProgressListener } from '../services/appModel';
 
@@ -15,10 +15,15 @@ export function useTask(
 ): Task {
   const [isRunning, setIsRunning] = useState(false);
   const [progress, setProgress] = useState<Progress | null>(null);
+  // A toast or a timer can call `start` from an earlier render, whose `isRunning` is stale.
+  const isRunningRef = useRef(false);
 
   function start(): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
     setIsRunning(true);
     void performWork({ onProgress: setProgress, restart: start }).finally(() => {
+      isRunningRef.current = false;
       setIsRunning(false);
       setProgress(null);
     });

@@ -5,8 +5,8 @@ import type { Language } from '../domain/settings';
 /** A value that was not measured is null, and shows as a dash. */
 export interface NumberFormatter {
   formatNumber: (value: number | null) => string;
-  /** 40k, or 4万. */
-  formatCompactNumber: (value: number) => string;
+  /** 40k, or 4万. `largestValue` chooses the unit, so that the ticks of one axis share it. */
+  formatCompactNumber: (value: number, largestValue?: number) => string;
   /** +18% for 0.18. */
   formatChange: (relativeChange: number | null) => string;
   /** 8:42, or 1:08:42. */
@@ -45,9 +45,9 @@ export function createNumberFormatter({ language, formatTag }: Locale): NumberFo
     return value === null ? MISSING_VALUE : numberFormat.format(Math.round(value));
   }
 
-  function formatCompactNumber(value: number): string {
-    const unit = COMPACT_UNITS[language].find(({ size }) => value >= Math.max(size, MIN_COMPACT_VALUE));
-    return unit ? numberFormat.format(value / unit.size) + unit.suffix : formatNumber(value);
+  function formatCompactNumber(value: number, largestValue = value): string {
+    const unit = COMPACT_UNITS[language].find(({ size }) => largestValue >= Math.max(size, MIN_COMPACT_VALUE));
+    return unit && value > 0 ? numberFormat.format(value / unit.size) + unit.suffix : formatNumber(value);
   }
 
   function formatChange(relativeChange: number | null): string {

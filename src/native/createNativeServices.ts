@@ -16,6 +16,7 @@ export function createNativeServices(): Services {
     appInfo: readAppInfo(),
     clock: { getNow: () => new Date() },
     createUuid: randomUUID,
+    logError: console.warn,
     keyValueStore: AsyncStorage,
     watchInbox: createWatchInbox(requireNativeModule<WatchConnectivityModule>('RopebeatWatchConnectivity')),
     healthStore: createHealthStore(requireNativeModule<HealthStoreModule>('RopebeatHealthStore')),

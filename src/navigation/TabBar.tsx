@@ -36,18 +36,12 @@ export function TabBar({ selectedTab, onSelect }: TabBarProps): ReactElement {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { marginBottom }]}>
+    <View testID="tab-bar" accessibilityRole="tabbar" style={[styles.bar, { marginBottom }]}>
       {TAB_NAMES.map((tab) => {
         const TabIcon = TAB_ICONS[tab];
         const color = tab === selectedTab ? colors.accent : colors.textMuted;
         return (
-          <Touchable
-            key={tab}
-            role="tab"
-            aria-selected={tab === selectedTab}
-            onPress={() => handlePress(tab)}
-            style={styles.tab}
-          >
+          <Touchable key={tab} aria-selected={tab === selectedTab} onPress={() => handlePress(tab)} style={styles.tab}>
             <TabIcon size={23} color={color} />
             <ThemedText preset="axis" color={color} isSingleLine style={styles.label}>
               {t(`tabs.${tab}`)}

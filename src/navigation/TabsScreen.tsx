@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScreenProps, TabName } from './routes';
 import { TabBar } from './TabBar';
+import { TabPanel } from './TabPanel';
 import { ScrollFade } from '../components/common/ScrollFade';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { RecordsScreen } from '../screens/RecordsScreen';
@@ -20,35 +21,34 @@ const TAB_SCREENS: Record<TabName, ReactElement> = {
   settings: <SettingsScreen />,
 };
 
-/** A tab mounts on its first visit and stays mounted, which keeps its scroll position. */
+/** A tab mounts on its first visit and stays mounted. */
 export function TabsScreen({ navigation, route }: ScreenProps<'Tabs'>): ReactElement {
   const selectedTab = route.params.tab;
   const insets = useSafeAreaInsets();
   const [visitedTabs, setVisitedTabs] = useState([selectedTab]);
+  const [reselectionCounts, setReselectionCounts] = useState<Partial<Record<TabName, number>>>({});
   if (!visitedTabs.includes(selectedTab)) setVisitedTabs([...visitedTabs, selectedTab]);
+
+  function selectTab(tab: TabName): void {
+    if (tab === selectedTab) setReselectionCounts({ ...reselectionCounts, [tab]: (reselectionCounts[tab] ?? 0) + 1 });
+    else navigation.setParams({ tab });
+  }
 
   return (
     <>
       <View style={[styles.panels, { marginTop: insets.top }]}>
         {visitedTabs.map((tab) => (
-          <View
-            key={tab}
-            role="tabpanel"
-            collapsable={false}
-            aria-hidden={tab !== selectedTab}
-            style={[StyleSheet.absoluteFill, tab !== selectedTab && styles.hiddenPanel]}
-          >
+          <TabPanel key={tab} isSelected={tab === selectedTab} reselectionCount={reselectionCounts[tab] ?? 0}>
             {TAB_SCREENS[tab]}
-          </View>
+          </TabPanel>
         ))}
       </View>
       <ScrollFade />
-      <TabBar selectedTab={selectedTab} onSelect={(tab) => navigation.setParams({ tab })} />
+      <TabBar selectedTab={selectedTab} onSelect={selectTab} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   panels: { flex: 1 },
-  hiddenPanel: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
 });

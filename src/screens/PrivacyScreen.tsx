@@ -23,7 +23,9 @@ export function PrivacyScreen(): ReactElement {
   const { showToast } = useOverlays();
 
   function openPolicy(): void {
-    Linking.openURL(url).catch(() => showToast({ tone: 'error', message: t('privacy.policyFailed', { url }) }));
+    Linking.openURL(url).catch((cause: unknown) =>
+      showToast({ tone: 'error', message: t('privacy.policyFailed', { url }), cause }),
+    );
   }
 
   return (

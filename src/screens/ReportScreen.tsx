@@ -63,6 +63,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
           placeholder={t('report.trueCountPlaceholder')}
           keyboardType="number-pad"
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           value={report.trueCountText}
           error={isTrueCountInvalid ? t('report.trueCountError') : undefined}
           onChangeText={(trueCountText) => updateReport({ trueCountText })}

@@ -15,7 +15,7 @@ import { MissingSession } from '../components/detail/MissingSession';
 import { SessionHeader } from '../components/detail/SessionHeader';
 import { TargetCard } from '../components/detail/TargetCard';
 import { TotalsCard } from '../components/detail/TotalsCard';
-import { usePlan } from '../context/ClockContext';
+import { useAccess } from '../context/ClockContext';
 import { useHistory } from '../hooks/useHistory';
 import { useSessionDeletion } from '../hooks/useSessionDeletion';
 import type { ScreenProps } from '../navigation/routes';
@@ -26,18 +26,14 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const { sessions } = useHistory();
-  const plan = usePlan();
+  const access = useAccess();
   const requestDeletion = useSessionDeletion();
   const session = sessions?.byId.get(sessionId);
   if (!session) return <MissingSession />;
 
-  const handleDelete = async (): Promise<void> => {
-    if ((await requestDeletion(session)) && navigation.isFocused()) navigation.goBack();
-  };
-
   return (
     <>
-      <ScreenScrollView hasBottomBar>
+      <ScreenScrollView hasBottomBar hasSelectableCharts>
         <SessionHeader session={session} />
         <TotalsCard session={session} />
         {session.status === 'recovered' && (
@@ -67,13 +63,13 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
           label={t('sessions.deleteSession')}
           icon={TrashIcon}
           variant="destructive"
-          onPress={() => void handleDelete()}
+          onPress={() => void requestDeletion(session, () => navigation.goBack())}
         />
       </ScreenScrollView>
       <ScreenFooter>
         <Button
           label={t('share.title')}
-          icon={plan.kind === 'expired' ? LockIcon : ShareIcon}
+          icon={access.kind === 'expired' ? LockIcon : ShareIcon}
           onPress={() => navigation.navigate('ShareCard', { sessionId })}
         />
       </ScreenFooter>

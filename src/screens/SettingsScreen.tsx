@@ -9,11 +9,11 @@ import { DataSection } from '../components/settings/DataSection';
 import { GeneralSection } from '../components/settings/GeneralSection';
 import { HelpSection } from '../components/settings/HelpSection';
 import { WorkoutSection } from '../components/settings/WorkoutSection';
-import { usePlan } from '../context/ClockContext';
+import { useAccess } from '../context/ClockContext';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const areSettingsRead = usePlan().kind !== 'unknown';
+  const areSettingsRead = useAccess().kind !== 'unknown';
 
   return (
     <ScreenScrollView hasBottomBar>

@@ -4,7 +4,7 @@ import { ScreenScrollView } from '../components/common/ScreenScrollView';
 import { MissingSession } from '../components/detail/MissingSession';
 import { LockedFeatureCard } from '../components/plan/LockedFeatureCard';
 import { SessionSharing } from '../components/share/SessionSharing';
-import { usePlan } from '../context/ClockContext';
+import { useAccess } from '../context/ClockContext';
 import { useHistory } from '../hooks/useHistory';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -12,7 +12,7 @@ export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>): ReactEleme
   const { sessions } = useHistory();
   const session = sessions?.byId.get(route.params.sessionId);
 
-  if (usePlan().kind === 'expired') {
+  if (useAccess().kind === 'expired') {
     return (
       <ScreenScrollView>
         <LockedFeatureCard feature="share" />

@@ -7,18 +7,18 @@ import { ScreenScrollView } from '../components/common/ScreenScrollView';
 import { FirstSessionCard } from '../components/dashboard/FirstSessionCard';
 import { LockedFeatureCard } from '../components/plan/LockedFeatureCard';
 import { TrendBrowser } from '../components/trends/TrendBrowser';
-import { usePlan } from '../context/ClockContext';
+import { useAccess } from '../context/ClockContext';
 import { useHistory } from '../hooks/useHistory';
 import { ChartNoAxesColumnIcon } from '../theme/icons';
 
 export function TrendsScreen(): ReactElement {
   const { t } = useTranslation();
   const { overview, sessions } = useHistory();
-  const plan = usePlan();
+  const access = useAccess();
 
   function renderContent(): ReactElement {
-    if (plan.kind === 'expired') return <LockedFeatureCard feature="trends" />;
-    if (!overview || !sessions || plan.kind === 'unknown') return <HistoryPlaceholder />;
+    if (access.kind === 'expired') return <LockedFeatureCard feature="trends" />;
+    if (!overview || !sessions || access.kind === 'unknown') return <HistoryPlaceholder />;
     if (sessions.newestFirst.length === 0) {
       return (
         <FirstSessionCard icon={ChartNoAxesColumnIcon} title={t('trends.emptyTitle')} body={t('trends.emptyBody')} />
@@ -28,7 +28,7 @@ export function TrendsScreen(): ReactElement {
   }
 
   return (
-    <ScreenScrollView hasBottomBar>
+    <ScreenScrollView hasBottomBar hasSelectableCharts>
       <ScreenHeader title={t('tabs.trends')} subtitle={t('trends.subtitle')} />
       {renderContent()}
     </ScreenScrollView>

@@ -18,7 +18,7 @@ export interface HistoryState {
 
 /** A failure of background work that the user must hear of. There is at most one notice of a kind. */
 export interface Notice {
-  kind: 'writeFailed' | 'inboxUnreadable' | 'invalidFile' | 'newerFile' | 'corruptValue' | 'healthDeletionPending';
+  kind: 'writeFailed' | 'watchSyncFailed' | 'invalidFile' | 'newerFile' | 'corruptValue' | 'healthDeletionPending';
   /** Null when trying again cannot help. */
   retry: (() => void) | null;
   /** The first error behind the notice, for debugging. It is not text for the user. */
@@ -32,8 +32,14 @@ export interface Progress {
 export type ProgressListener = (progress: Progress) => void;
 
 export type ReloadResult =
-  | { status: 'completed'; addedCount: number; savedToHealthCount: number; unreadableCount: number }
-  | { status: HealthErrorCode | 'writeFailed' };
+  | {
+      status: 'completed';
+      addedCount: number;
+      savedToHealthCount: number;
+      unsavedCount: number;
+      unreadableCount: number;
+    }
+  | { status: HealthErrorCode | 'writeFailed'; cause: unknown };
 
 export type BackupRefusal = 'tooLarge' | 'notBackup' | 'newerVersion' | 'unreadable';
 
@@ -77,8 +83,8 @@ export interface AppModel {
   /** Shows in `settings` at once. A failed write raises a notice. */
   updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
 
-  /** Rejects when the detail cannot be read. */
-  readSessionDetail: (sessionId: string) => Promise<SessionDetail>;
+  /** Null when the detail was quarantined. Rejects when storage cannot be read. */
+  readSessionDetail: (sessionId: string) => Promise<SessionDetail | null>;
   /** Resolves once the session has left the history, without waiting for Health; false when a write failed. */
   deleteSession: (sessionId: string) => Promise<boolean>;
 

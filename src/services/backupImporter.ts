@@ -36,7 +36,7 @@ async function restoreBackup(
   await processInBatches(sessionLines, restoreBatch, onProgress);
   await sessions.importTombstones(header.tombstones);
   await settings.updateSettings(selectRestorablePreferences(await settings.loadSettings(), header.preferences));
-  await recovery.markHistoryComplete();
+  if (addedCount > 0) await recovery.markHistoryComplete();
   const expectedCount = Math.max(header.sessionCount, sessionLines.length);
   return { addedCount, skippedCount: validCount - addedCount, refusedCount: expectedCount - validCount };
 }

@@ -7,7 +7,6 @@ import { createLocalData } from './localData';
 import { createPurchases } from './purchases';
 import type { Services } from './services';
 import { createWatchSync } from './watchSync';
-import type { SessionDetail } from '../domain/session';
 import { coalesceCalls } from '../utils/serialQueue';
 import type { Unsubscribe } from '../utils/store';
 
@@ -50,12 +49,6 @@ export function createAppModel(services: Services): AppModel {
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  async function readSessionDetail(sessionId: string): Promise<SessionDetail> {
-    const detail = await sessions.readDetail(sessionId);
-    if (!detail) throw new Error(`No detail is stored for sessionId "${sessionId}"`);
-    return detail;
-  }
-
   async function deleteSession(sessionId: string): Promise<void> {
     const hasWorkout = sessions.getSummary(sessionId)?.isSavedToHealth ?? false;
     await history.applyChange(() => sessions.deleteSession(sessionId));
@@ -71,8 +64,8 @@ export function createAppModel(services: Services): AppModel {
     refresh,
     dismissNotice: notices.dismissNotice,
     updatePreferences: settings.updateSettings,
-    readSessionDetail,
-    deleteSession: (sessionId) => notices.runTask(() => deleteSession(sessionId), { key: sessionId }),
+    readSessionDetail: sessions.readDetail,
+    deleteSession: (sessionId) => notices.runOperation(() => deleteSession(sessionId), { key: sessionId }),
     reloadFromHealth: healthSync.reloadFromHealth,
     exportCsv: () => exportCsv(services, localData),
     exportBackup: (onProgress) => exportBackup(services, localData, onProgress),

@@ -1,20 +1,16 @@
 import type { ProgressListener } from './appModel';
 import { processInBatches } from './batches';
 import type { LocalData } from './localData';
-import type { Clock, Services } from './services';
+import type { Services } from './services';
 import { formatBackup, formatBackupLine } from '../domain/backup';
+import { getLocalDate } from '../domain/calendar';
 import { sortByStart, type SessionSummary } from '../domain/session';
 import { formatSessionCsv } from '../domain/sessionCsv';
-import { formatTimestamp, getTimestampDate } from '../domain/timestamp';
-
-function formatToday(clock: Clock): string {
-  return getTimestampDate(formatTimestamp(clock.getNow()));
-}
 
 export async function exportCsv({ documents, clock }: Services, { history, sessions }: LocalData): Promise<void> {
   await history.loadHistory();
   await documents.shareDocument({
-    name: `ropebeat-sessions-${formatToday(clock)}.csv`,
+    name: `ropebeat-sessions-${getLocalDate(clock.getNow())}.csv`,
     mimeType: 'text/csv',
     text: formatSessionCsv(sortByStart(sessions.listSummaries())),
   });
@@ -38,7 +34,7 @@ export async function exportBackup(
   await processInBatches(sortByStart(sessions.listSummaries()), appendBatch, onProgress);
   const header = { preferences: await settings.loadSettings(), tombstones: [...tombstones.getIds('deletedIds')] };
   await documents.shareDocument({
-    name: `ropebeat-backup-${formatToday(clock)}.jsonl`,
+    name: `ropebeat-backup-${getLocalDate(clock.getNow())}.jsonl`,
     mimeType: 'application/jsonl',
     text: formatBackup(header, sessionLines),
   });

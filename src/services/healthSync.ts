@@ -38,7 +38,7 @@ export function createHealthSync({ healthStore }: Services, localData: LocalData
         if (options.reportsDenial || !isDenial(error)) throw error;
       }
     }
-    await notices.runTask(() => enqueue(attemptDeletions), { failureKind: 'healthDeletionPending' });
+    await notices.runOperation(() => enqueue(attemptDeletions), { failureKind: 'healthDeletionPending' });
   }
 
   async function runSaves(): Promise<void> {
@@ -59,17 +59,17 @@ export function createHealthSync({ healthStore }: Services, localData: LocalData
       await recovery.markHistoryComplete();
       return importCounts;
     });
-    if (!canWrite) return { status: 'completed', ...counts, savedToHealthCount: 0 };
+    if (!canWrite) return { status: 'completed', ...counts, savedToHealthCount: 0, unsavedCount: 0 };
 
     await completeDeletions();
-    const savedToHealthCount = await history.applyChange(() => savePendingWorkouts(healthStore, localData));
-    return { status: 'completed', ...counts, savedToHealthCount };
+    const saveCounts = await history.applyChange(() => savePendingWorkouts(healthStore, localData));
+    return { status: 'completed', ...counts, ...saveCounts };
   }
 
   return {
     retryPendingWork: async () => {
       await runDeletions({ requestsAccess: false, reportsDenial: false });
-      await notices.runTask(runSaves);
+      await notices.runOperation(runSaves);
     },
     deleteWorkouts: ({ hasWorkout }) => runDeletions({ requestsAccess: true, reportsDenial: hasWorkout }),
     reloadFromHealth: async (onProgress) => {
@@ -78,8 +78,8 @@ export function createHealthSync({ healthStore }: Services, localData: LocalData
         await settings.updateSettings({ isReloadCardDismissed: true });
         return result;
       } catch (error) {
-        if (error instanceof StorageError) return { status: 'writeFailed' };
-        return { status: error instanceof HealthError ? error.code : 'unreachable' };
+        if (error instanceof StorageError) return { status: 'writeFailed', cause: error };
+        return { status: error instanceof HealthError ? error.code : 'unreachable', cause: error };
       }
     },
   };

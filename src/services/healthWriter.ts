@@ -7,6 +7,11 @@ import { encodeHealthMetadata } from '../domain/healthMetadata';
 import { sortByStart, type Session, type SessionSummary } from '../domain/session';
 import { formatTimestamp } from '../domain/timestamp';
 
+interface SaveCounts {
+  savedToHealthCount: number;
+  unsavedCount: number;
+}
+
 /** A live workout starts before its session, during the countdown. */
 const LOOKUP_MARGIN_MS = millisecondsInDay;
 
@@ -34,30 +39,25 @@ async function lookUpWorkoutIds(healthStore: HealthStore, oldest: SessionSummary
   return workoutIdsBySessionId;
 }
 
-/**
- * Saves the sessions that Health lacks, and resolves with their count.
- * A workout that Health refuses blocks no other: the call rejects once the rest are saved.
- */
-export async function savePendingWorkouts(healthStore: HealthStore, localData: LocalData): Promise<number> {
+/** Saves the sessions that Health lacks. A workout that Health refuses blocks no other, and counts as unsaved. */
+export async function savePendingWorkouts(healthStore: HealthStore, localData: LocalData): Promise<SaveCounts> {
   const unsavedSessions = listUnsavedSessions(localData);
-  if (!unsavedSessions[0]) return 0;
+  const counts = { savedToHealthCount: 0, unsavedCount: 0 };
+  if (!unsavedSessions[0]) return counts;
   const existingWorkoutIds = await lookUpWorkoutIds(healthStore, unsavedSessions[0]);
   await localData.sessions.markSavedToHealth(existingWorkoutIds);
 
-  let savedCount = 0;
-  let firstError: HealthError | null = null;
   for (const { id } of unsavedSessions.filter((summary) => !existingWorkoutIds.has(summary.id))) {
     const session = await localData.sessions.readSession(id);
     if (!session) continue;
     try {
       const healthWorkoutId = await healthStore.saveWorkout(buildWorkoutInput(session));
       await localData.sessions.markSavedToHealth(new Map([[id, healthWorkoutId]]));
-      savedCount += 1;
+      counts.savedToHealthCount += 1;
     } catch (error) {
       if (!(error instanceof HealthError) || error.code !== 'unreachable') throw error;
-      firstError ??= error;
+      counts.unsavedCount += 1;
     }
   }
-  if (firstError) throw firstError;
-  return savedCount;
+  return counts;
 }

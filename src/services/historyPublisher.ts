@@ -63,7 +63,7 @@ export function createHistoryPublisher(dependencies: Dependencies): HistoryPubli
     // A month that was quarantined just now lost nothing if as many sessions remain as the overview counted.
     const expectedCount = storedOverview ? countSessions(storedOverview) : 0;
     if (wasComplete && expectedCount > 0 && sessions.listSummaries().length >= expectedCount) {
-      await notices.runTask(recovery.markHistoryComplete);
+      await notices.runOperation(recovery.markHistoryComplete);
     }
   }
 
@@ -94,7 +94,7 @@ export function createHistoryPublisher(dependencies: Dependencies): HistoryPubli
         updateState({ hasReadError: true });
         throw error;
       }
-      await notices.runTask(writeDerivedValues);
+      await notices.runOperation(writeDerivedValues);
     });
   }
 
@@ -117,7 +117,7 @@ export function createHistoryPublisher(dependencies: Dependencies): HistoryPubli
         return await change();
       } finally {
         publishChanges();
-        await notices.runTask(writeDerivedValues);
+        await notices.runOperation(writeDerivedValues);
       }
     },
   };

@@ -3,18 +3,18 @@ import { StorageError } from './errors';
 import { createStore, type Store } from '../utils/store';
 
 type NoticeKind = Notice['kind'];
-type Task = () => Promise<unknown>;
-type TaskKey = Task | string;
+type Operation = () => Promise<unknown>;
+type OperationKey = Operation | string;
 
-interface TaskOptions {
+interface OperationOptions {
   /** The notice for a failure that storage did not cause. */
   failureKind?: NoticeKind;
-  /** Identifies the runs of one task, so that a success clears an earlier failure. The default is the task itself. */
-  key?: TaskKey;
+  /** Identifies the runs of one operation, so that a success clears an earlier failure. The default is the operation itself. */
+  key?: OperationKey;
 }
 
 interface Failure {
-  key: TaskKey;
+  key: OperationKey;
   kind: NoticeKind;
   retry: () => void;
 }
@@ -25,15 +25,15 @@ export interface Notices {
   raiseNotice: (kind: NoticeKind, cause: unknown) => void;
   dismissNotice: (kind: NoticeKind) => void;
   /**
-   * Resolves with whether `task` succeeded. A failure raises a notice whose Retry repeats every task that failed
+   * Resolves with whether `operation` succeeded. A failure raises a notice whose Retry repeats every operation that failed
    * that way. The notice leaves once all of those have succeeded.
    */
-  runTask: (task: Task, options?: TaskOptions) => Promise<boolean>;
+  runOperation: (operation: Operation, options?: OperationOptions) => Promise<boolean>;
 }
 
 export function createNotices(): Notices {
   const store = createStore<readonly Notice[]>([]);
-  const failuresByKey = new Map<TaskKey, Failure>();
+  const failuresByKey = new Map<OperationKey, Failure>();
 
   function listFailures(kind: NoticeKind): Failure[] {
     return [...failuresByKey.values()].filter((failure) => failure.kind === kind);
@@ -52,32 +52,32 @@ export function createNotices(): Notices {
     if (hasNotice(kind)) store.setState(store.getState().filter((notice) => notice.kind !== kind));
   }
 
-  function retryTasks(kind: NoticeKind): void {
+  function retryOperations(kind: NoticeKind): void {
     const failures = listFailures(kind);
     dismissNotice(kind);
     failures.forEach(({ retry }) => retry());
   }
 
-  function clearFailure(key: TaskKey): void {
+  function clearFailure(key: OperationKey): void {
     const kind = failuresByKey.get(key)?.kind;
     failuresByKey.delete(key);
     if (kind && listFailures(kind).length === 0) dismissNotice(kind);
   }
 
-  async function runTask(task: Task, options: TaskOptions = {}): Promise<boolean> {
-    const { failureKind = 'writeFailed', key = task } = options;
+  async function runOperation(operation: Operation, options: OperationOptions = {}): Promise<boolean> {
+    const { failureKind = 'writeFailed', key = operation } = options;
     try {
-      await task();
+      await operation();
       clearFailure(key);
       return true;
     } catch (cause) {
       const kind = cause instanceof StorageError ? 'writeFailed' : failureKind;
       if (failuresByKey.get(key)?.kind !== kind) clearFailure(key);
-      failuresByKey.set(key, { key, kind, retry: () => void runTask(task, options) });
-      addNotice({ kind, cause, retry: () => retryTasks(kind) });
+      failuresByKey.set(key, { key, kind, retry: () => void runOperation(operation, options) });
+      addNotice({ kind, cause, retry: () => retryOperations(kind) });
       return false;
     }
   }
 
-  return { store, raiseNotice: (kind, cause) => addNotice({ kind, cause, retry: null }), dismissNotice, runTask };
+  return { store, raiseNotice: (kind, cause) => addNotice({ kind, cause, retry: null }), dismissNotice, runOperation };
 }

@@ -7,6 +7,8 @@ export interface Services {
   appInfo: AppInfo;
   clock: Clock;
   createUuid: () => string;
+  /** Records the cause behind a message that the user is shown. */
+  logError: (error: unknown) => void;
   keyValueStore: KeyValueStore;
   watchInbox: WatchInbox;
   healthStore: HealthStore;

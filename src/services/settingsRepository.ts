@@ -42,7 +42,7 @@ export function createSettingsRepository(
   }
 
   async function flushSettings(): Promise<void> {
-    await notices.runTask(writeSettings);
+    await notices.runOperation(writeSettings);
   }
 
   async function readSettings(): Promise<StoredSettings> {
@@ -64,7 +64,7 @@ export function createSettingsRepository(
   }
 
   async function updateSettings(changes: Partial<StoredSettings>): Promise<void> {
-    await notices.runTask(async () => {
+    await notices.runOperation(async () => {
       const loadedSettings = store.getState() ?? (await loadSettings());
       const changed = applySettingsChanges(loadedSettings, changes, formatTimestamp(clock.getNow()));
       // An invalid value is refused here, because at the next launch it would quarantine every setting.

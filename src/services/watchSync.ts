@@ -35,7 +35,7 @@ export function createWatchSync({ watchInbox, clock }: Services, localData: Loca
   /** Steps run one at a time and fail independently, so that a failed send never holds back an import. */
   function defineStep(step: () => Promise<void>): () => Promise<void> {
     return async () => {
-      await notices.runTask(() => enqueue(step), { failureKind: 'inboxUnreadable', key: step });
+      await notices.runOperation(() => enqueue(step), { failureKind: 'watchSyncFailed', key: step });
     };
   }
 

@@ -22,9 +22,9 @@ test('a partial last bucket is left out', () => {
   expect(buildCurve([120, 120, 24], 11).map((point) => point.value)).toEqual([120, 120]);
 });
 
-test('two hours are reduced to 180 points that include the peak', () => {
-  const curve = buildCurve(Array.from({ length: 1440 }, (_, index) => (index === 701 ? 240 : 120)));
+test('two hours are averaged over 90 s, breaks included', () => {
+  const curve = buildCurve(Array.from({ length: 1440 }, (_, index) => (index % 3 === 0 ? 0 : 120)));
 
-  expect(curve).toHaveLength(180);
-  expect(curve).toContainEqual({ offsetSec: 3505, value: 240, plottedValue: 240 });
+  expect(curve).toHaveLength(80);
+  expect(curve[1]).toEqual({ offsetSec: 90, value: 80, plottedValue: 80 });
 });

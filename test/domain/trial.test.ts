@@ -8,14 +8,13 @@ test.each([
   ['2027-01-02T11:59:59Z', 7],
   ['2027-01-02T12:00:00Z', 6],
   ['2027-01-08T11:59:59Z', 1],
-])('at %s the trial has %i days left', (now, daysLeft) => {
-  expect(getAccess(settings, new Date(now))).toEqual({
-    kind: 'trial',
-    daysLeft,
-    endsAt: new Date('2027-01-08T12:00:00Z'),
-  });
+])('at %s the trial has %i days left', (now, trialDaysLeft) => {
+  expect(getAccess(settings, new Date(now))).toEqual({ kind: 'trial', trialDaysLeft });
 });
 
 test('an unlock during the trial replaces it', () => {
-  expect(getAccess({ ...settings, unlocked: true }, new Date('2027-01-02T12:00:00Z'))).toEqual({ kind: 'unlocked' });
+  expect(getAccess({ ...settings, unlocked: true }, new Date('2027-01-02T12:00:00Z'))).toEqual({
+    kind: 'unlocked',
+    trialDaysLeft: 0,
+  });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSessionFile } from '../support/buildSession';
 import {
@@ -118,7 +118,7 @@ test('VoiceOver steps back through the days of the heatmap', async () => {
 test('the day stepper stops at today', async () => {
   await renderApp({ sessions: [{}] });
 
-  await performAccessibilityAction(screen.getByRole('adjustable', { name: 'Last 7 days' }), 'activate');
+  await performAction(() => fireEvent(screen.getByRole('adjustable', { name: 'Last 7 days' }), 'accessibilityTap'));
 
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
 });

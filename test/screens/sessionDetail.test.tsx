@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { STORAGE_KEYS } from '../../src/services/storageKeys';
+import { buildSessionFile } from '../support/buildSession';
 import { performAction, pressButton, renderApp, renderSessionDetail, tapChart } from '../support/renderApp';
 
 /** The default session is a flat 120 a minute on an axis that ends at 150. */
@@ -106,4 +108,16 @@ test('deleting the open session returns to the previous screen', async () => {
   await pressButton('Delete');
 
   expect(screen.getByText('Start your first session on your watch.')).toBeOnTheScreen();
+});
+
+test('a corrupt detail offers the reload, which brings back the speed curve', async () => {
+  const file = buildSessionFile();
+  const { healthStore, keyValueStore } = await renderApp({ files: [file] });
+  healthStore.addSessionFile(JSON.stringify(file));
+  await keyValueStore.setItem(STORAGE_KEYS.session(file.session.id), '{"truncated');
+  await pressButton(/Most jumps/);
+
+  await pressButton('Reload workout data');
+
+  expect(screen.getByRole('adjustable', { name: 'Speed' })).toBeOnTheScreen();
 });

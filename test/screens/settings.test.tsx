@@ -25,7 +25,9 @@ describe('preferences', () => {
   test('the announcement slider is sent to the watch when the drag ends', async () => {
     const services = await renderSettings();
 
-    await performAction(() => fireEvent(screen.getByLabelText('Announce every'), 'slidingComplete', 250));
+    await performAction(() =>
+      fireEvent(screen.getByTestId('announceEvery-slider', { includeHiddenElements: true }), 'slidingComplete', 250),
+    );
 
     expect(getSentContext(services).defaults.announceEvery.value).toBe(250);
   });
@@ -96,6 +98,16 @@ describe('export and restore', () => {
     await pressButton(/^Back up/);
 
     expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t create the file.');
+  });
+
+  test('the cause of a failed export is logged', async () => {
+    const { documents, logError } = await renderSettings();
+    const error = new Error('No space left on device');
+    jest.spyOn(documents, 'shareDocument').mockRejectedValue(error);
+
+    await pressButton(/Export as CSV/);
+
+    expect(logError).toHaveBeenCalledWith(error);
   });
 
   test('a file that is not a backup is refused with its cause', async () => {

@@ -37,3 +37,14 @@ test('a failed capture is reported', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t create the image.');
 });
+
+test('a press on Share before the automatic share opens one sheet', async () => {
+  const { imageSharer } = await renderSessionDetail();
+  imageSharer.shareView.mockReturnValue(new Promise(() => {}));
+  await pressButton('Share card');
+
+  await pressButton('Share');
+  await advanceTimers(1000);
+
+  expect(imageSharer.shareView).toHaveBeenCalledTimes(1);
+});

@@ -34,6 +34,15 @@ describe('restoring on a new phone', () => {
     expect(newPhone.getSettings()).toMatchObject({ language: 'ja', dailyGoal: 700 });
   });
 
+  test('still offers the reload, for workouts newer than the backup', async () => {
+    const phone = await launchTestPhone();
+    await phone.model.updatePreferences({ isReloadCardDismissed: true });
+
+    const { newPhone } = await restoreOnNewPhone(await phone.exportBackup());
+
+    expect(newPhone.getSettings().isReloadCardDismissed).toBe(false);
+  });
+
   test('brings back the tombstones', async () => {
     const { phone, file, sessionId } = await launchWithSession();
     await phone.deleteSession(sessionId);

@@ -117,7 +117,13 @@ describe('reloading on a new phone', () => {
 
     const result = await phone.reloadFromHealth();
 
-    expect(result).toEqual({ status: 'completed', addedCount: 1, savedToHealthCount: 0, unreadableCount: 0 });
+    expect(result).toEqual({
+      status: 'completed',
+      addedCount: 1,
+      savedToHealthCount: 0,
+      unsavedCount: 0,
+      unreadableCount: 0,
+    });
     expect(await phone.model.readSessionDetail(file.session.id)).toEqual({
       ...parseValidFile(file).detail,
       hrSamples: [],
@@ -162,7 +168,7 @@ describe('reloading on a new phone', () => {
     const phone = await launchNewPhone(buildSessionFile());
     phone.healthStore.setMode(mode);
 
-    expect(await phone.reloadFromHealth()).toEqual({ status: mode });
+    expect(await phone.reloadFromHealth()).toEqual({ status: mode, cause: expect.any(HealthError) });
     expect(phone.getSettings().isReloadCardDismissed).toBe(false);
   });
 
@@ -170,7 +176,7 @@ describe('reloading on a new phone', () => {
     const phone = await launchNewPhone();
     jest.spyOn(phone.healthStore, 'requestPermissions').mockResolvedValue('denied');
 
-    expect(await phone.reloadFromHealth()).toEqual({ status: 'denied' });
+    expect(await phone.reloadFromHealth()).toEqual({ status: 'denied', cause: expect.any(HealthError) });
   });
 
   test('works with read access alone', async () => {
@@ -180,11 +186,19 @@ describe('reloading on a new phone', () => {
     expect(await phone.reloadFromHealth()).toMatchObject({ status: 'completed', addedCount: 1 });
   });
 
+  test('reports what it added although Health refuses to save another session', async () => {
+    const phone = await launchNewPhone(buildSessionFile());
+    await phone.recordSession({ isSavedToHealth: false });
+    jest.spyOn(phone.healthStore, 'saveWorkout').mockRejectedValue(new HealthError('unreachable'));
+
+    expect(await phone.reloadFromHealth()).toMatchObject({ status: 'completed', addedCount: 1, unsavedCount: 1 });
+  });
+
   test('reports a failed write', async () => {
     const phone = await launchNewPhone(buildSessionFile());
     phone.keyValueStore.setMode('writesFail');
 
-    expect(await phone.reloadFromHealth()).toEqual({ status: 'writeFailed' });
+    expect(await phone.reloadFromHealth()).toEqual({ status: 'writeFailed', cause: expect.any(Error) });
   });
 
   test.each([

@@ -25,7 +25,7 @@ describe('draining the inbox', () => {
     const phone = await launchTestPhone();
     phone.watchInbox.setMode('unreachable');
     const { session } = await phone.recordSession();
-    expect(phone.listNoticeKinds()).toEqual(['inboxUnreadable']);
+    expect(phone.listNoticeKinds()).toEqual(['watchSyncFailed']);
 
     phone.watchInbox.setMode('working');
     await phone.model.refresh();
@@ -195,7 +195,7 @@ describe('a bad file', () => {
     await phone.deliverFiles(unreadableFile, readableFile);
     expect(phone.listSessionIds()).toEqual([readableFile.session.id]);
 
-    await phone.retryNotice('inboxUnreadable');
+    await phone.retryNotice('watchSyncFailed');
 
     expect(phone.listSessionIds()).toContain(unreadableFile.session.id);
   });

@@ -171,6 +171,14 @@ describe('a session whose month and own value are both corrupt', () => {
     expect(phone.getHistory().hasQuarantinedSessions).toBe(true);
   });
 
+  test('leaves the history incomplete after a restore that adds nothing', async () => {
+    const { phone } = await launchWithLostSession();
+
+    await phone.restoreBackup(await phone.exportBackup());
+
+    expect(phone.getHistory().hasQuarantinedSessions).toBe(true);
+  });
+
   test('changes the installationId, so that the watch resends its files', async () => {
     const { phone, installationId } = await launchWithLostSession();
 
@@ -197,17 +205,17 @@ describe('a listed session whose detail is corrupt', () => {
     return scenario;
   }
 
-  test('cannot be opened, but stays in the history', async () => {
+  test('has no detail, but stays in the history', async () => {
     const { phone, sessionId } = await launchWithCorruptDetail();
 
-    await expect(phone.model.readSessionDetail(sessionId)).rejects.toThrow(sessionId);
+    expect(await phone.model.readSessionDetail(sessionId)).toBeNull();
     expect(phone.listSessionIds()).toEqual([sessionId]);
   });
 
   test('is requested from the watch and repaired by the resent file', async () => {
     const { phone, file, sessionId } = await launchWithCorruptDetail();
     const { installationId } = phone.getSentContext();
-    await expect(phone.model.readSessionDetail(sessionId)).rejects.toThrow();
+    expect(await phone.model.readSessionDetail(sessionId)).toBeNull();
     await flushPromises();
     expect(phone.getSentContext().installationId).not.toBe(installationId);
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -22,6 +22,7 @@ export function createAppServices() {
       supportAddress: 'support@example.com',
       privacyPolicyUrl: 'https://example.com/privacy',
     },
+    logError: jest.fn(),
     imageSharer: { shareView: jest.fn().mockResolvedValue(undefined) },
     mailComposer: { isAvailable: jest.fn().mockResolvedValue(true), composeMail: jest.fn().mockResolvedValue('sent') },
   };
@@ -55,7 +56,7 @@ export function pressElement(element) {
   return performAction(() => fireEvent.press(element));
 }
 
-export const openTab = (name) => pressElement(screen.getByRole('tab', { name }));
+export const openTab = (name) => pressElement(within(screen.getByTestId('tab-bar')).getByRole('button', { name }));
 export const pressButton = (name) => pressElement(screen.getByRole('button', { name }));
 export const selectOption = (name) => pressElement(screen.getByRole('radio', { name }));
 

@@ -39,7 +39,7 @@ export function ChartCanvas({ plot, axisLabels, children }: ChartCanvasProps): R
       </Svg>
       {plot.ticks.map((tick) => (
         <ThemedText key={tick} preset="axis" style={[styles.tickLabel, { top: plot.getY(tick) - LABEL_HEIGHT / 2 }]}>
-          {formatCompactNumber(tick)}
+          {formatCompactNumber(tick, Math.max(...plot.ticks))}
         </ThemedText>
       ))}
       {axisLabels.map(({ position, text }) => (

@@ -15,7 +15,6 @@ interface ChartTouchAreaProps<Item> extends PropsWithChildren {
 }
 
 const MAX_TAP_TRAVEL = 10;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 
 /** Takes a chart's taps, and lets VoiceOver step through its items from the last one. */
 export function ChartTouchArea<Item>({
@@ -35,7 +34,6 @@ export function ChartTouchArea<Item>({
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'increment') setSpokenIndex(Math.min(spokenIndex + 1, lastIndex));
     if (actionName === 'decrement') setSpokenIndex(Math.max(spokenIndex - 1, 0));
-    if (actionName === 'activate' && spokenItem) onOpenDay?.(spokenItem);
   }
 
   // The Pressable keeps the touch from the screen behind it, where a press would hide the value.
@@ -45,7 +43,7 @@ export function ChartTouchArea<Item>({
       aria-label={label}
       aria-valuetext={spokenItem && describeItem(spokenItem)}
       accessibilityHint={onOpenDay && t('dashboard.openDayHint')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityTap={() => spokenItem && onOpenDay?.(spokenItem)}
       onAccessibilityAction={handleAccessibilityAction}
     >
       <GestureDetector gesture={tapGesture} touchAction="pan-y">

@@ -1,37 +1,35 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type ChartSelection, ChartSelectionContext } from '../../context/ChartSelectionContext';
+import { useTabScrolling } from '../../context/TabPanelContext';
 import { spacing } from '../../theme/layout';
-import { createStore } from '../../utils/store';
+import { ChartSelectionArea } from '../charts/ChartSelectionArea';
 
 interface ScreenScrollViewProps extends PropsWithChildren {
   /** A tab bar or a footer below the scroll view already clears the home indicator. */
   hasBottomBar?: boolean;
+  hasSelectableCharts?: boolean;
 }
 
-/** A screen's column of cards. A tap on anything that is not a control hides the selected chart value. */
-export function ScreenScrollView({ hasBottomBar, children }: ScreenScrollViewProps): ReactElement {
+/** A screen's column of cards. */
+export function ScreenScrollView({ hasBottomBar, hasSelectableCharts, children }: ScreenScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const [chartSelection] = useState(() => createStore<ChartSelection>(null));
+  const scrollView = useRef<ScrollView>(null);
+  const { scrollsToTop } = useTabScrolling(() => scrollView.current?.scrollTo({ y: 0 }));
   const paddingBottom = spacing.gutter + (hasBottomBar ? 0 : insets.bottom);
+  const Content = hasSelectableCharts ? ChartSelectionArea : View;
 
   return (
     <ScrollView
+      ref={scrollView}
+      scrollsToTop={scrollsToTop}
       automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => chartSelection.setState(null)}
-        style={[styles.content, { paddingBottom }]}
-      >
-        <ChartSelectionContext value={chartSelection}>{children}</ChartSelectionContext>
-      </Pressable>
+      <Content style={[styles.content, { paddingBottom }]}>{children}</Content>
     </ScrollView>
   );
 }
@@ -43,6 +41,5 @@ const styles = StyleSheet.create({
     gap: spacing.betweenCards,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.betweenCards,
-    cursor: 'auto',
   },
 });

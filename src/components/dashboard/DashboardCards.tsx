@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DayCard } from './DayCard';
 import { FirstSessionCard } from './FirstSessionCard';
 import { HeatmapCard } from './HeatmapCard';
 import { OnboardingCards } from './OnboardingCards';
 import { QuarantineCard } from './QuarantineCard';
 import { RecordsCard } from './RecordsCard';
-import { DayCard } from './DayCard';
 import { TotalsTiles } from './TotalsTiles';
 import { WeekCard } from './WeekCard';
 import { useToday } from '../../context/ClockContext';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReloadCard } from './ReloadCard';
 import { useAppModel } from '../../context/AppModelContext';
-import { usePlan } from '../../context/ClockContext';
+import { useAccess } from '../../context/ClockContext';
 import { usePreferences } from '../../hooks/usePreferences';
 import { colors } from '../../theme/colors';
 import { ClockIcon, HeartIcon } from '../../theme/icons';
@@ -13,12 +13,12 @@ import { UnlockButton } from '../plan/UnlockButton';
 export function OnboardingCards(): ReactElement {
   const { t } = useTranslation();
   const appModel = useAppModel();
-  const plan = usePlan();
+  const access = useAccess();
   const { isTrialCardDismissed, isReloadCardDismissed } = usePreferences();
 
   return (
     <>
-      {plan.kind === 'trial' && !isTrialCardDismissed && (
+      {access.kind === 'trial' && !isTrialCardDismissed && (
         <InfoCard
           icon={ClockIcon}
           color={colors.accent}

@@ -5,13 +5,17 @@ import { ReloadCard } from './ReloadCard';
 import { colors } from '../../theme/colors';
 import { TriangleAlertIcon } from '../../theme/icons';
 
-export function QuarantineCard(): ReactElement {
+interface QuarantineCardProps {
+  title?: string;
+}
+
+export function QuarantineCard({ title }: QuarantineCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ReloadCard
       icon={TriangleAlertIcon}
       color={colors.warning}
-      title={t('errors.quarantineTitle')}
+      title={title ?? t('errors.quarantineTitle')}
       body={t('errors.quarantineBody')}
     />
   );

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RunsCard } from './RunsCard';
-import { SetsCard } from './SetsCard';
 import { DetailPlaceholder } from './DetailPlaceholder';
 import { HeartRateCard } from './HeartRateCard';
+import { RunsCard } from './RunsCard';
+import { SetsCard } from './SetsCard';
 import { SpeedCard } from './SpeedCard';
 import type { SessionSummary } from '../../domain/session';
 import { useSessionDetail } from '../../hooks/useSessionDetail';
 import { colors } from '../../theme/colors';
 import { HeartIcon } from '../../theme/icons';
 import { InfoCard } from '../common/InfoCard';
+import { QuarantineCard } from '../dashboard/QuarantineCard';
 
 interface DetailCardsProps {
   session: SessionSummary;
@@ -21,6 +22,7 @@ export function DetailCards({ session }: DetailCardsProps): ReactElement {
   const { t } = useTranslation();
   const state = useSessionDetail(session);
   if (state.status !== 'loaded') return <DetailPlaceholder state={state} />;
+  if (state.detail === null) return <QuarantineCard title={t('detail.damagedTitle')} />;
 
   const { speedPoints, intervalPlan, runs, hrSamples } = state.detail;
   return (

@@ -21,6 +21,7 @@ interface HeartRateCardProps {
 export function HeartRateCard({ session, hrSamples }: HeartRateCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
+  const elapsedSeconds = getElapsedSeconds(session);
   if (session.avgHr === null && hrSamples.length === 0) {
     return (
       <InfoCard
@@ -46,8 +47,8 @@ export function HeartRateCard({ session, hrSamples }: HeartRateCardProps): React
       ) : (
         <CurveChart
           label={t('detail.heartRate')}
-          curve={buildHeartRateCurve(hrSamples)}
-          elapsedSeconds={getElapsedSeconds(session)}
+          curve={buildHeartRateCurve(hrSamples, elapsedSeconds)}
+          elapsedSeconds={elapsedSeconds}
           formatValue={(value) => t('amounts.bpm', { value })}
           color={colors.heartRate}
         />

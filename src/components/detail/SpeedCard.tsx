@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CurveChart } from './CurveChart';
-import { buildSpeedCurve } from '../../domain/curves';
+import { useLocale } from '../../context/LocaleContext';
+import { buildSpeedCurve, getSecondsPerPoint } from '../../domain/curves';
 import { getElapsedSeconds } from '../../domain/metrics';
-import type { SessionSummary, SpeedPoint } from '../../domain/session';
+import { type SessionSummary, SPEED_BUCKET_SECONDS, type SpeedPoint } from '../../domain/session';
 import { colors } from '../../theme/colors';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
@@ -17,7 +18,9 @@ interface SpeedCardProps {
 
 export function SpeedCard({ session, speedPoints }: SpeedCardProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDuration } = useLocale();
   const elapsedSeconds = getElapsedSeconds(session);
+  const secondsPerPoint = getSecondsPerPoint(elapsedSeconds);
   const averageLabel = t('detail.averagePace', { value: session.avgJpm });
   return (
     <Card>
@@ -38,6 +41,11 @@ export function SpeedCard({ session, speedPoints }: SpeedCardProps): ReactElemen
         averageValue={session.avgJpm}
         startsAtZero
       />
+      {secondsPerPoint > SPEED_BUCKET_SECONDS && (
+        <ThemedText preset="caption">
+          {t('detail.averagedCurve', { duration: formatDuration(secondsPerPoint) })}
+        </ThemedText>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -11,9 +11,18 @@ interface BackdropProps extends PropsWithChildren {
   style: StyleProp<ViewStyle>;
 }
 
+/** Longer than a double tap, whose second touch could otherwise confirm a deletion that nobody has read. */
+const TOUCH_GUARD_MS = 450;
+
 export function Backdrop({ onDismiss, style, children }: BackdropProps): ReactElement {
   const entrance = useTimedValue(1, durationsMs.overlay);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: entrance.get() }));
+  const [blocksTouches, setBlocksTouches] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setBlocksTouches(false), TOUCH_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Animated.View
       role="dialog"
@@ -23,6 +32,7 @@ export function Backdrop({ onDismiss, style, children }: BackdropProps): ReactEl
     >
       <Pressable accessible={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       {children}
+      {blocksTouches && <Pressable accessible={false} style={StyleSheet.absoluteFill} />}
     </Animated.View>
   );
 }

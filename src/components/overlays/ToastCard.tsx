@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '../../context/AppModelContext';
 import type { Toast } from '../../context/OverlayContext';
 import { colors, getTintStyle, toneColors } from '../../theme/colors';
 import { XIcon } from '../../theme/icons';
@@ -16,9 +17,14 @@ interface ToastCardProps {
   onClose: () => void;
 }
 
-export function ToastCard({ toast: { tone, message, onRetry }, onClose }: ToastCardProps): ReactElement {
+export function ToastCard({ toast: { tone, message, onRetry, cause }, onClose }: ToastCardProps): ReactElement {
   const { t } = useTranslation();
   const { backgroundColor, borderColor } = getTintStyle(toneColors[tone]);
+  const { logError } = useServices();
+
+  useEffect(() => {
+    if (cause !== undefined) logError(cause);
+  }, [cause, logError]);
 
   function handleRetry(): void {
     onRetry?.();

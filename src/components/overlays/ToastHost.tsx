@@ -31,10 +31,15 @@ export function ToastHost({ toast, onCloseToast }: ToastHostProps): ReactElement
 
   return (
     <View style={[styles.host, { top: insets.top + 8 }]}>
-      {notices.map(({ kind, retry }) => (
+      {notices.map(({ kind, retry, cause }) => (
         <ToastCard
           key={kind}
-          toast={{ tone: retry ? 'error' : 'warning', message: t(`notices.${kind}`), onRetry: retry ?? undefined }}
+          toast={{
+            tone: retry ? 'error' : 'warning',
+            message: t(`notices.${kind}`),
+            onRetry: retry ?? undefined,
+            cause,
+          }}
           onClose={() => appModel.dismissNotice(kind)}
         />
       ))}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnlockButton } from './UnlockButton';
-import { usePlan } from '../../context/ClockContext';
+import { useAccess } from '../../context/ClockContext';
 import { TRIAL_DAYS } from '../../domain/trial';
 import { colors } from '../../theme/colors';
 import { ClockIcon, LockIcon, LockOpenIcon } from '../../theme/icons';
@@ -14,7 +14,7 @@ import { ThemedText } from '../common/ThemedText';
 
 export function PlanCard(): ReactElement {
   const { t } = useTranslation();
-  const { kind, trialDaysLeft } = usePlan();
+  const { kind, trialDaysLeft } = useAccess();
 
   if (kind === 'unlocked') {
     return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePlan } from '../../context/ClockContext';
+import { useAccess } from '../../context/ClockContext';
 import { useOverlays } from '../../context/OverlayContext';
 import { type StoreOutcome, usePurchase } from '../../hooks/usePurchase';
 import type { Tone } from '../../theme/colors';
@@ -24,7 +24,7 @@ export function PurchaseControls(): ReactElement {
   const { closeSheet } = useOverlays();
   const { price, activeRequest, outcome, sendRequest } = usePurchase();
 
-  if (usePlan().kind === 'unlocked') {
+  if (useAccess().kind === 'unlocked') {
     return (
       <>
         <StatusMessage

@@ -36,6 +36,7 @@ export function SessionBrowser({
       {header}
       <ScrollView
         horizontal
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         style={styles.filters}
         contentContainerStyle={styles.filtersContent}

@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SessionRow } from './SessionRow';
 import { useLocale } from '../../context/LocaleContext';
+import { useTabScrolling } from '../../context/TabPanelContext';
 import type { SessionIndex } from '../../domain/history';
 import type { SessionSummary } from '../../domain/session';
 import { groupSessionsByMonth } from '../../domain/sessionGroups';
@@ -37,6 +38,8 @@ export function SessionList({ sessions, badgesById, header, emptyState }: Sessio
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const items = useMemo(() => buildListItems(sessions), [sessions]);
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const { scrollsToTop } = useTabScrolling(() => list.current?.scrollToTop({ animated: true }));
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.type === 'session') return <SessionRow {...item} hasBadge={badgesById.has(item.session.id)} />;
@@ -53,6 +56,8 @@ export function SessionList({ sessions, badgesById, header, emptyState }: Sessio
 
   return (
     <FlashList
+      ref={list}
+      scrollsToTop={scrollsToTop}
       data={items}
       renderItem={renderItem}
       getItemType={(item) => item.type}

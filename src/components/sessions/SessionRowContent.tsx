@@ -32,7 +32,7 @@ export function SessionRowContent({ session, hasBadge }: SessionRowContentProps)
           <View style={styles.title}>
             <ThemedText preset="row">{t(`modes.${session.mode}`)}</ThemedText>
             {hasBadge && (
-              <View role="img" aria-label={t('sessions.setRecord')}>
+              <View accessible role="img" aria-label={t('sessions.setRecord')}>
                 <TrophyIcon size={14} color={colors.record} />
               </View>
             )}

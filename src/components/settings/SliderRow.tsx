@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppModel } from '../../context/AppModelContext';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -9,6 +9,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { colors } from '../../theme/colors';
 import { MinusIcon, PlusIcon } from '../../theme/icons';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 import { IconButton } from '../common/IconButton';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { ThemedText } from '../common/ThemedText';
@@ -18,7 +19,10 @@ interface SliderRowProps extends ListRowProps {
   range: { minimum: number; maximum: number; step: number };
 }
 
-/** The value is stored when the drag ends. The buttons reach the steps that are too close for a thumb. */
+/**
+ * The value is stored when the drag ends. The buttons reach the steps that are too close for a thumb, and replace the
+ * slider for VoiceOver, whose adjustments end no drag.
+ */
 export function SliderRow({ preference, range, ...rowProps }: SliderRowProps): ReactElement {
   const { t } = useTranslation();
   const appModel = useAppModel();
@@ -26,6 +30,7 @@ export function SliderRow({ preference, range, ...rowProps }: SliderRowProps): R
   const storedValue = usePreferences()[preference];
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const valueLabel = t('amounts.jumps', { count: draggedValue ?? storedValue });
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALES.numeral;
   const name = rowProps.title;
 
   function storeValue(value: number): void {
@@ -36,10 +41,12 @@ export function SliderRow({ preference, range, ...rowProps }: SliderRowProps): R
 
   return (
     <>
-      <ListRow {...rowProps}>
-        <ThemedText preset="cardTitle" color={colors.accent}>
-          {valueLabel}
-        </ThemedText>
+      <ListRow {...rowProps} subtitle={hasLargeText ? valueLabel : undefined}>
+        {!hasLargeText && (
+          <ThemedText preset="cardTitle" color={colors.accent}>
+            {valueLabel}
+          </ThemedText>
+        )}
       </ListRow>
       <View style={styles.controls}>
         <IconButton
@@ -49,20 +56,21 @@ export function SliderRow({ preference, range, ...rowProps }: SliderRowProps): R
           isDisabled={storedValue <= range.minimum}
           onPress={() => storeValue(storedValue - range.step)}
         />
-        <Slider
-          accessibilityLabel={name}
-          accessibilityValue={{ text: valueLabel }}
-          value={storedValue}
-          minimumValue={range.minimum}
-          maximumValue={range.maximum}
-          step={range.step}
-          onValueChange={setDraggedValue}
-          onSlidingComplete={storeValue}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.inputBorder}
-          thumbTintColor={colors.text}
-          style={styles.slider}
-        />
+        <View aria-hidden style={styles.track}>
+          <Slider
+            testID={`${preference}-slider`}
+            value={storedValue}
+            minimumValue={range.minimum}
+            maximumValue={range.maximum}
+            step={range.step}
+            onValueChange={setDraggedValue}
+            onSlidingComplete={storeValue}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.inputBorder}
+            thumbTintColor={colors.text}
+            style={styles.slider}
+          />
+        </View>
         <IconButton
           icon={PlusIcon}
           label={t('common.increase', { name })}
@@ -77,5 +85,6 @@ export function SliderRow({ preference, range, ...rowProps }: SliderRowProps): R
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', marginTop: -10, paddingHorizontal: 9, paddingBottom: 4 },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  track: { flex: 1 },
+  slider: { height: MIN_TOUCH_SIZE },
 });

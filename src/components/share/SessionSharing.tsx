@@ -10,7 +10,7 @@ import { DetailPlaceholder } from '../detail/DetailPlaceholder';
 export function SessionSharing({ session, badge }: Omit<ShareCardContent, 'speedPoints'>): ReactElement {
   const state = useSessionDetail(session);
   if (state.status === 'loaded')
-    return <SharePreview session={session} badge={badge} speedPoints={state.detail.speedPoints} />;
+    return <SharePreview session={session} badge={badge} speedPoints={state.detail?.speedPoints ?? []} />;
   return (
     <ScreenScrollView>
       <DetailPlaceholder state={state} />

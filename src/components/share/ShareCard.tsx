@@ -86,7 +86,7 @@ export function ShareCard({ session, speedPoints, badge, width }: ShareCardProps
       <View>
         {renderText(formatNumber(session.jumps), 78, styles.strong)}
         <View style={styles.row}>
-          {renderText(t('units.jumps'), 15, styles.heroUnit)}
+          {renderText(t('share.jumps'), 15, styles.heroUnit)}
           {badge && (
             <View
               style={[

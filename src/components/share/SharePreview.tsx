@@ -33,7 +33,7 @@ export function SharePreview(content: ShareCardContent): ReactElement {
         width: IMAGE_WIDTH_PIXELS,
         height: IMAGE_WIDTH_PIXELS / SHARE_CARD_ASPECT_RATIO,
       })
-      .catch(() => showToast({ tone: 'error', message: t('share.failed'), onRetry: restart }));
+      .catch((cause: unknown) => showToast({ tone: 'error', message: t('share.failed'), onRetry: restart, cause }));
   });
 
   const onRendered = useEffectEvent(sharing.start);

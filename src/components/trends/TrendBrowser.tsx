@@ -36,6 +36,12 @@ export function TrendBrowser({ sessions, dailyStats }: TrendBrowserProps): React
       : `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
   }
 
+  function formatPeriod(wholePeriod: DateRange): string {
+    if (kind === 'week') return formatRange(wholePeriod);
+    return formatDate(wholePeriod.startDate, kind === 'year' ? 'year' : 'yearMonth');
+  }
+
+  const formatComparison = lastDate < period.endDate ? formatRange : formatPeriod;
   return (
     <>
       <SegmentedControl
@@ -45,10 +51,8 @@ export function TrendBrowser({ sessions, dailyStats }: TrendBrowserProps): React
         onSelect={(option) => setSelection({ kind: option, offset: 0 })}
       />
       <PeriodStepper
-        label={
-          kind === 'week' ? formatRange(period) : formatDate(period.startDate, kind === 'year' ? 'year' : 'yearMonth')
-        }
-        caption={t('trends.comparedWith', { range: formatRange(trend.comparisonRange) })}
+        label={formatPeriod(period)}
+        caption={t('trends.comparedWith', { range: formatComparison(trend.comparisonRange) })}
         hasPrevious={period.startDate > firstDate}
         hasNext={offset < 0}
         onStep={(direction) => setSelection({ kind, offset: offset + direction })}

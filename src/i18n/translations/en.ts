@@ -93,6 +93,7 @@ export const en = {
     speed: 'Speed',
     averagePace: 'Average {{value, number}}/min',
     runs: 'Runs',
+    averagedCurve: 'Each point averages {{duration}}, breaks included.',
     runLabel: 'Run {{position, number}}',
     showAll: 'Show all {{total, number}}',
     showFewer: 'Show fewer',
@@ -119,6 +120,7 @@ export const en = {
     summaryOnlyTitle: 'Rebuilt from Apple Health',
     summaryOnlyBody: 'Health kept this workout’s totals, but not its speed curve.',
     readErrorTitle: 'Couldn’t read this session’s charts',
+    damagedTitle: 'This session’s charts are missing',
     missingTitle: 'This session was deleted',
     missingBody: 'Go back to see your other sessions.',
   },
@@ -157,6 +159,7 @@ export const en = {
   share: {
     title: 'Share card',
     action: 'Share',
+    jumps: 'Jumps',
     pace: 'Pace',
     run: 'Best run',
     energy: 'Energy',
@@ -228,6 +231,7 @@ export const en = {
     added: 'Added {{sessions}} from Apple Health.',
     savedToHealth: 'Saved {{sessions}} to Apple Health.',
     unreadable: 'Couldn’t read {{sessions}}.',
+    unsaved: 'Couldn’t save {{sessions}} to Apple Health yet.',
     nothingNew: 'Nothing new in Apple Health. You’re up to date.',
     failures: {
       denied: 'Ropebeat has no access to Health. Allow it in Settings › Privacy & Security › Health.',
@@ -345,11 +349,12 @@ export const en = {
   },
   notices: {
     writeFailed: 'Couldn’t save to this iPhone. Free up some storage and retry.',
-    inboxUnreadable: 'Couldn’t check for new workouts. They are safe on your watch.',
+    watchSyncFailed: 'Couldn’t sync with your watch. Your workouts are safe on it.',
     invalidFile: 'A workout from your watch couldn’t be read and was set aside. The others are unaffected.',
     newerFile: 'A workout from your watch needs a newer Ropebeat. Update the app to see it.',
     corruptValue: 'Some saved data was damaged and has been set aside.',
-    healthDeletionPending: 'The workout is still in Apple Health. Ropebeat will keep trying to remove it.',
+    healthDeletionPending:
+      'Couldn’t finish the deletion in Apple Health. Check access in Settings › Privacy & Security › Health, then retry.',
   },
   errors: {
     readTitle: 'Couldn’t read your history',

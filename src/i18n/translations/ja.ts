@@ -84,6 +84,7 @@ export const ja: Translation = {
     speed: 'スピード',
     averagePace: '平均 {{value, number}}/分',
     runs: '連続跳び',
+    averagedCurve: '各点は休憩を含む{{duration}}ごとの平均です。',
     runLabel: '{{position, number}}本目',
     showAll: '{{total, number}}件すべて表示',
     showFewer: '表示を減らす',
@@ -110,6 +111,7 @@ export const ja: Translation = {
     summaryOnlyTitle: 'ヘルスケアから復元',
     summaryOnlyBody: 'ヘルスケアには合計値のみが残っており、スピードのグラフはありません。',
     readErrorTitle: 'グラフを読み込めません',
+    damagedTitle: 'グラフがありません',
     missingTitle: '削除されたセッションです',
     missingBody: '戻ると、ほかのセッションを見られます。',
   },
@@ -143,6 +145,7 @@ export const ja: Translation = {
   share: {
     title: 'シェアカード',
     action: '共有',
+    jumps: 'ジャンプ',
     pace: 'ペース',
     run: '最長連続',
     energy: 'カロリー',
@@ -162,7 +165,7 @@ export const ja: Translation = {
     unlock: '買い切りでロック解除',
     unlockFor: '{{price}}でロック解除',
     seePrice: '価格を見る',
-    sheetTitle: 'Ropebeatのロック解除',
+    sheetTitle: '全機能のロック解除',
     sheetBody: '1回の購入でiPhoneとApple Watchの両方で使えます。サブスクリプションではありません。',
     features: {
       interval: { title: 'インターバル', body: '音声ガイド付きのジャンプと休憩' },
@@ -207,12 +210,13 @@ export const ja: Translation = {
   reload: {
     title: 'データを再読み込み',
     subtitle: 'ヘルスケアのワークアウトから',
-    cardTitle: '以前もお使いでしたか？',
+    cardTitle: '以前もご利用なら',
     cardBody: 'これまでのワークアウトをヘルスケアから取り戻せます。',
     running: 'ヘルスケアを読み込み中…',
     added: 'ヘルスケアから{{sessions}}を追加しました。',
     savedToHealth: '{{sessions}}をヘルスケアに保存しました。',
     unreadable: '{{sessions}}を読み込めませんでした。',
+    unsaved: '{{sessions}}はまだヘルスケアに保存できていません。',
     nothingNew: 'ヘルスケアに新しいデータはありません。最新の状態です。',
     failures: {
       denied:
@@ -224,9 +228,9 @@ export const ja: Translation = {
   },
   backup: {
     exportTitle: 'CSVで書き出す',
-    exportSubtitle: '全セッションを表計算ソフト用に',
+    exportSubtitle: '表計算ソフト用の全履歴',
     backupTitle: 'バックアップ',
-    backupSubtitle: '履歴はiCloudバックアップの対象外',
+    backupSubtitle: '履歴はiCloudの対象外です',
     restoreTitle: 'バックアップを復元',
     restoreSubtitle: '今の履歴に追加します',
     running: '処理中…',
@@ -324,11 +328,12 @@ export const ja: Translation = {
   },
   notices: {
     writeFailed: 'このiPhoneに保存できませんでした。空き容量を増やして再試行してください。',
-    inboxUnreadable: '新しいワークアウトを確認できませんでした。データはApple Watchに残っています。',
+    watchSyncFailed: 'Apple Watchと同期できませんでした。ワークアウトはApple Watchに残っています。',
     invalidFile: 'Apple Watchのワークアウトを1件読み込めず、別に保管しました。ほかの記録に影響はありません。',
     newerFile: '新しいバージョンが必要なワークアウトがあります。アプリをアップデートしてください。',
     corruptValue: '保存データの一部が破損していたため、別に保管しました。',
-    healthDeletionPending: 'ワークアウトがヘルスケアに残っています。引き続き削除を試みます。',
+    healthDeletionPending:
+      'ヘルスケアでの削除を完了できませんでした。「設定」›「プライバシーとセキュリティ」›「ヘルスケア」でアクセスを確認し、再試行してください。',
   },
   errors: {
     readTitle: '履歴を読み込めません',

@@ -84,6 +84,7 @@ export const ko: Translation = {
     speed: '속도',
     averagePace: '평균 {{value, number}}/분',
     runs: '연속 뛰기',
+    averagedCurve: '각 점은 휴식을 포함한 {{duration}} 평균입니다.',
     runLabel: '{{position, number}}구간',
     showAll: '{{total, number}}개 모두 보기',
     showFewer: '간단히 보기',
@@ -110,6 +111,7 @@ export const ko: Translation = {
     summaryOnlyTitle: 'Apple 건강에서 복원됨',
     summaryOnlyBody: '건강 앱에는 이 운동의 합계만 있고 속도 그래프는 없습니다.',
     readErrorTitle: '그래프를 읽을 수 없습니다',
+    damagedTitle: '그래프가 빠져 있습니다',
     missingTitle: '삭제된 세션입니다',
     missingBody: '뒤로 가면 다른 세션을 볼 수 있습니다.',
   },
@@ -148,6 +150,7 @@ export const ko: Translation = {
   share: {
     title: '공유 카드',
     action: '공유',
+    jumps: '줄넘기 횟수',
     pace: '속도',
     run: '최장 연속',
     energy: '에너지',
@@ -218,6 +221,7 @@ export const ko: Translation = {
     added: 'Apple 건강에서 {{sessions}}를 추가했습니다.',
     savedToHealth: '{{sessions}}를 Apple 건강에 저장했습니다.',
     unreadable: '{{sessions}}를 읽지 못했습니다.',
+    unsaved: '{{sessions}}를 아직 Apple 건강에 저장하지 못했습니다.',
     nothingNew: 'Apple 건강에 새 운동이 없습니다. 최신 상태입니다.',
     failures: {
       denied: '건강 데이터에 접근할 수 없습니다. 설정 › 개인정보 보호 및 보안 › 건강에서 허용하세요.',
@@ -230,7 +234,7 @@ export const ko: Translation = {
     exportTitle: 'CSV로 내보내기',
     exportSubtitle: '스프레드시트용 전체 세션',
     backupTitle: '백업',
-    backupSubtitle: '운동 내역은 iCloud 백업에 없습니다',
+    backupSubtitle: 'iCloud에는 백업되지 않음',
     restoreTitle: '백업 복원',
     restoreSubtitle: '지금 있는 세션에 추가합니다',
     running: '처리 중…',
@@ -336,11 +340,12 @@ export const ko: Translation = {
   },
   notices: {
     writeFailed: '이 iPhone에 저장하지 못했습니다. 저장 공간을 확보하고 다시 시도하세요.',
-    inboxUnreadable: '새 운동을 확인하지 못했습니다. 운동은 Apple Watch에 안전하게 남아 있습니다.',
+    watchSyncFailed: 'Apple Watch와 동기화하지 못했습니다. 운동은 Apple Watch에 안전하게 남아 있습니다.',
     invalidFile: 'Apple Watch의 운동 하나를 읽지 못해 따로 보관했습니다. 다른 운동에는 영향이 없습니다.',
     newerFile: '더 새로운 버전이 필요한 운동이 있습니다. 앱을 업데이트하세요.',
     corruptValue: '저장된 데이터 일부가 손상되어 따로 보관했습니다.',
-    healthDeletionPending: '운동이 아직 Apple 건강에 남아 있습니다. 계속 삭제를 시도합니다.',
+    healthDeletionPending:
+      'Apple 건강에서 삭제를 마치지 못했습니다. 설정 › 개인정보 보호 및 보안 › 건강에서 접근을 확인하고 다시 시도하세요.',
   },
   errors: {
     readTitle: '내역을 읽을 수 없습니다',
