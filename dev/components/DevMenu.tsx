@@ -8,7 +8,7 @@ import { HEALTH_STORE_MODES } from '../../test/fakes/healthStore';
 import { KEY_VALUE_STORE_MODES } from '../../test/fakes/keyValueStore';
 import { WATCH_INBOX_MODES } from '../../test/fakes/watchInbox';
 import { BILLING_MODES } from '../billing';
-import { corruptCurrentMonth, deliverNewWorkout, deliverPickedFile } from '../devActions';
+import { corruptCurrentMonth, corruptNewestSession, deliverNewWorkout, deliverPickedFile } from '../devActions';
 import type { LoadedScenario } from '../loadScenario';
 import { MAIL_MODES } from '../mailComposer';
 import { SCENARIO_NAMES, type ScenarioName, SCENARIOS } from '../scenarios';
@@ -44,6 +44,10 @@ export function DevMenu({ scenario, onSwitchScenario, onRelaunch }: DevMenuProps
       <DevSection title="Phone">
         <DevButton label="Relaunch" onPress={onRelaunch} />
         <DevButton label="Corrupt this month" onPress={() => void corruptCurrentMonth(services).then(onRelaunch)} />
+        <DevButton
+          label="Corrupt newest session"
+          onPress={() => void corruptNewestSession(services).then(onRelaunch)}
+        />
         <DevButton
           label="Unpair watch"
           onPress={() => watchInbox.setStatus({ isPaired: false, isWatchAppInstalled: false })}

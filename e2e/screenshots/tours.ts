@@ -134,20 +134,39 @@ async function tourReload({ phone, strings, captureViewport }) {
   await captureViewport('restore-refused');
 }
 
+async function tourRestore({ phone, strings, captureViewport }) {
+  await phone.openTab(strings.tabs.settings);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.pressButton(strings.backup.backupTitle),
+  ]);
+  await phone.openTab(strings.tabs.records);
+  await phone.pressButton(strings.records.kinds.mostJumps);
+  await phone.pressButton(strings.sessions.deleteSession);
+  await phone.pressButton(strings.sessions.delete);
+  await phone.openTab(strings.tabs.settings);
+  await phone.pickFile(await download.path(), () => phone.pressButton(strings.backup.restoreTitle));
+  await captureViewport('restore-deleted');
+  await phone.pressButton(strings.backup.includeDeleted);
+  await captureViewport('restore-done');
+}
+
 async function tourStorageFailures(tour) {
   const { phone, strings, captureViewport } = tour;
+  await phone.pressDevButton('Phone', 'Corrupt newest session');
+  await phone.page.getByText(strings.notices.corruptValue).waitFor();
+  await captureViewport('dashboard-corrupt');
+  await phone.pressButton(strings.common.close);
+  await captureViewport('dashboard-incomplete');
   await phone.pressDevButton('Storage', 'writesFail');
   await phone.pressDevButton('Deliver from the watch', 'New workout');
   await captureViewport('dashboard-write-failed');
-  await phone.pressDevButton('Storage', 'working');
-  await phone.pressDevButton('Phone', 'Corrupt this month');
-  await phone.page.getByText(strings.notices.corruptValue).waitFor();
-  await captureViewport('dashboard-corrupt');
   await phone.pressDevButton('Storage', 'readsFail');
   await phone.pressDevButton('Phone', 'Relaunch');
   await captureEveryTab(tour, 'error');
   await phone.pressDevButton('Storage', 'slow');
   await phone.pressDevButton('Phone', 'Relaunch');
+  await captureViewport('dashboard-loading');
   await phone.openTab(strings.tabs.trends);
   await captureViewport('trends-loading');
 }
@@ -160,5 +179,6 @@ export const TOURS = [
   { name: 'help', scenarioName: 'trialExpired', runTour: tourHelp },
   { name: 'unlock', scenarioName: 'trialExpired', runTour: tourUnlock },
   { name: 'reload', scenarioName: 'newPhone', runTour: tourReload },
+  { name: 'restore', scenarioName: 'trial', runTour: tourRestore },
   { name: 'storage failures', scenarioName: 'demo', runTour: tourStorageFailures },
 ];

@@ -7,7 +7,7 @@ const LAUNCH_TIMEOUT_MS = 150_000;
 const REDUCED_MOTION_NOTICE = '[Reanimated] Reduced motion setting is enabled';
 
 /** Drives the dev entry as a user would. */
-export class Phone {
+class Phone {
   constructor(readonly page: Page) {}
 
   async launchScenario(scenarioName: string, now = NOW) {

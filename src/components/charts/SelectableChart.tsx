@@ -31,7 +31,7 @@ interface SelectableChartProps extends ChartProps {
   renderMarks: (plot: Plot, marks: Bounds[], selectedIndex: number | null) => ReactElement;
 }
 
-export const CHART_HEIGHT = 168;
+const CHART_HEIGHT = 168;
 /** The band above the plot is kept for the tooltip, so that showing it moves and covers nothing. */
 const PLOT_TOP = TOOLTIP_HEIGHT + 8;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -9,6 +9,7 @@ import { useTimedValue } from '../../hooks/useTimedValue';
 import { colors } from '../../theme/colors';
 import { CircleCheckIcon } from '../../theme/icons';
 import { durationsMs } from '../../theme/motion';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 import { ThemedText } from '../common/ThemedText';
 
 interface GoalRingProps {
@@ -26,13 +27,14 @@ const MAX_FULL_SIZE_JUMPS = 9_999;
 
 export function GoalRing({ jumps, goal }: GoalRingProps): ReactElement {
   const { t } = useTranslation();
+  const scaledSize = SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.numeral);
   const progress = useTimedValue(Math.min(jumps / goal, 1), durationsMs.ring);
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()) }));
 
   return (
     <View accessible role="img" aria-label={t('dashboard.ringLabel', { jumps, goal })}>
       <View style={styles.ring}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={scaledSize} height={scaledSize} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle {...RING} strokeOpacity={0.16} />
           <AnimatedCircle
             {...RING}
@@ -46,7 +48,7 @@ export function GoalRing({ jumps, goal }: GoalRingProps): ReactElement {
         <ThemedText preset={jumps > MAX_FULL_SIZE_JUMPS ? 'stat' : 'ring'} isSingleLine>
           <CountUp value={jumps} />
         </ThemedText>
-        <ThemedText preset="caption" isSingleLine>
+        <ThemedText preset="caption" maxFontSizeMultiplier={MAX_FONT_SCALES.numeral} isSingleLine>
           {t('dashboard.goal', { goal })}
         </ThemedText>
         {jumps >= goal && <CircleCheckIcon size={18} color={colors.accent} style={styles.goalReached} />}
