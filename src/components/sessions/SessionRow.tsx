@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { memo, type ReactElement, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,7 +17,13 @@ export interface SessionRowProps extends SessionRowContentProps {
   isLast: boolean;
 }
 
-export function SessionRow({ session, hasBadge, isFirst, isLast }: SessionRowProps): ReactElement {
+/** Memoised, because the list re-renders whenever its tab is shown or hidden. */
+export const SessionRow = memo(function SessionRow({
+  session,
+  hasBadge,
+  isFirst,
+  isLast,
+}: SessionRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestDeletion = useSessionDeletion();
@@ -69,7 +75,7 @@ export function SessionRow({ session, hasBadge, isFirst, isLast }: SessionRowPro
       </Touchable>
     </ReanimatedSwipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.border },
