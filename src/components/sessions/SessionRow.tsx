@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactElement, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { SessionLink } from './SessionLink';
 import { SessionRowContent, type SessionRowContentProps } from './SessionRowContent';
 import { useSessionDeletion } from '../../hooks/useSessionDeletion';
 import { colors } from '../../theme/colors';
@@ -25,20 +26,12 @@ export const SessionRow = memo(function SessionRow({
   isLast,
 }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const requestDeletion = useSessionDeletion();
   const swipeable = useRef<SwipeableMethods>(null);
-  const isSwiped = useRef(false);
 
   // FlashList reuses a row for another session, which must not inherit an open swipe.
-  useLayoutEffect(() => {
-    swipeable.current?.reset();
-    isSwiped.current = false;
-  }, [session.id]);
-
-  function handlePress(): void {
-    if (!isSwiped.current) navigation.navigate('SessionDetail', { sessionId: session.id });
-  }
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [session.id]);
+  useLayoutEffect(() => swipeable.current?.reset(), [session.id]);
 
   function handleDelete(): void {
     swipeable.current?.close();
@@ -60,19 +53,20 @@ export const SessionRow = memo(function SessionRow({
     <ReanimatedSwipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={renderDeleteAction}
       containerStyle={[styles.container, isFirst && styles.first, isLast && styles.last]}
       childrenContainerStyle={styles.surface}
     >
-      <Touchable
-        onPress={handlePress}
+      <SessionLink
+        sessionId={session.id}
+        disabled={isSwiped}
         accessibilityActions={[{ name: 'delete', label: t('sessions.delete') }]}
         onAccessibilityAction={handleDelete}
       >
         <SessionRowContent session={session} hasBadge={hasBadge} />
-      </Touchable>
+      </SessionLink>
     </ReanimatedSwipeable>
   );
 });
