@@ -11,7 +11,7 @@ import {
 
 async function renderExpiredTrial() {
   const services = await renderApp({ sessions: [{ mode: 'interval' }] });
-  services.clock.setNow('2027-01-15T12:00:00Z');
+  services.clock.setNow('2027-01-15T12:00:00');
   await returnToForeground();
   return services;
 }
@@ -31,7 +31,7 @@ test('Settings counts down the days of the trial', async () => {
   const { clock } = await renderApp();
   await openTab('Settings');
 
-  clock.setNow('2027-01-14T13:00:00Z');
+  clock.setNow('2027-01-14T13:00:00');
   await advanceTimers(60_000);
 
   expect(screen.getByText('1 day left')).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { buildSessionFile } from './buildSession';
 import { createDataServices, flushPromises } from './testPhone';
 import { App } from '../../src/App';
+import { createFakeClock } from '../fakes/clock';
 
 export const CHART_WIDTH = 324;
 
@@ -17,6 +18,8 @@ beforeEach(() => {
 export function createAppServices() {
   return {
     ...createDataServices(),
+    // Local time, so that today is January 8 in every time zone.
+    clock: createFakeClock('2027-01-08T12:00:00'),
     appInfo: {
       version: '1.2.3',
       supportAddress: 'support@example.com',
