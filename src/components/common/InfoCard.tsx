@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
-import { IconButton } from './IconButton';
+import { CloseButton } from './CloseButton';
 import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
-import { colors } from '../../theme/colors';
-import { type Icon, XIcon } from '../../theme/icons';
+import type { Icon } from '../../theme/icons';
 
 export interface InfoCardProps extends PropsWithChildren {
   icon: Icon;
@@ -26,15 +25,7 @@ export function InfoCard({ icon, color, title, body, onDismiss, children }: Info
         <ThemedText preset="button" role="heading" style={styles.title}>
           {title}
         </ThemedText>
-        {onDismiss && (
-          <IconButton
-            icon={XIcon}
-            label={`${t('common.dismiss')}: ${title}`}
-            color={colors.textMuted}
-            onPress={onDismiss}
-            style={styles.dismissButton}
-          />
-        )}
+        {onDismiss && <CloseButton label={`${t('common.dismiss')}: ${title}`} onPress={onDismiss} />}
       </View>
       <ThemedText preset="body">{body}</ThemedText>
       {children}
@@ -46,5 +37,4 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flex: 1 },
-  dismissButton: { margin: -10 },
 });

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,10 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from './Backdrop';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { colors } from '../../theme/colors';
-import { XIcon } from '../../theme/icons';
 import { spacing } from '../../theme/layout';
 import { durationsMs } from '../../theme/motion';
-import { IconButton } from '../common/IconButton';
+import { CloseButton } from '../common/CloseButton';
 
 interface BottomSheetProps extends PropsWithChildren {
   onClose: () => void;
@@ -19,7 +17,6 @@ interface BottomSheetProps extends PropsWithChildren {
 const SLIDE_DISTANCE = 240;
 
 export function BottomSheet({ onClose, children }: BottomSheetProps): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const entrance = useTimedValue(1, durationsMs.overlay);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - entrance.get()) * SLIDE_DISTANCE }] }));
@@ -28,13 +25,7 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
     <Backdrop onDismiss={onClose} style={[styles.backdrop, { paddingTop: insets.top + 8 }]}>
       <Animated.View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, 8) }, slideStyle]}>
         {children}
-        <IconButton
-          icon={XIcon}
-          label={t('common.close')}
-          color={colors.textMuted}
-          onPress={onClose}
-          style={styles.closeButton}
-        />
+        <CloseButton onPress={onClose} style={styles.closeButton} />
       </Animated.View>
     </Backdrop>
   );
@@ -53,5 +44,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.panel,
   },
-  closeButton: { position: 'absolute', top: 10, right: 8 },
+  closeButton: { position: 'absolute', top: 20, right: 18 },
 });

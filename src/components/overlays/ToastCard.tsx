@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/AppModelContext';
 import type { Toast } from '../../context/OverlayContext';
-import { colors, getTintStyle, toneColors } from '../../theme/colors';
-import { XIcon } from '../../theme/icons';
+import { getTintStyle, toneColors } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
+import { CloseButton } from '../common/CloseButton';
 import { StatusMessage } from '../common/StatusMessage';
 
 interface ToastCardProps {
@@ -36,13 +35,7 @@ export function ToastCard({ toast: { tone, message, onRetry, cause }, onClose }:
       <View style={[styles.statusBar, { backgroundColor: toneColors[tone] }]} />
       <View style={[styles.content, { backgroundColor }]}>
         <StatusMessage tone={tone} message={message}>
-          <IconButton
-            icon={XIcon}
-            label={t('common.close')}
-            color={colors.textMuted}
-            onPress={onClose}
-            style={styles.closeButton}
-          />
+          <CloseButton onPress={onClose} />
         </StatusMessage>
         {onRetry && <Button label={t('common.retry')} variant="secondary" onPress={handleRetry} />}
       </View>
@@ -54,5 +47,4 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden', borderRadius: radii.rowGroup },
   statusBar: { height: 3 },
   content: { gap: 12, padding: 14 },
-  closeButton: { margin: -10 },
 });
